@@ -1,0 +1,32 @@
+export const LANGUAGES = ["en", "de", "es", "pt"] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export const DEFAULT_LANGUAGE: Language = "en";
+
+/** Each language is named in itself, so that its speakers can find it. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  de: "Deutsch",
+  es: "Español",
+  pt: "Português (Brasil)",
+};
+
+/** `languageTags` are BCP 47 tags, most preferred first. */
+export function selectLanguage(languageTags: readonly string[]): Language {
+  for (const tag of languageTags) {
+    const language = LANGUAGES.find((candidate) => candidate === tag.split("-")[0]);
+    if (language) return language;
+  }
+  return DEFAULT_LANGUAGE;
+}
+
+/**
+ * Returns the locale for numbers and dates: the device's own when it is a variant of `language`
+ * (de-CH for German) or when `language` is only the fallback, and otherwise the language's.
+ */
+export function selectLocale(languageTags: readonly string[], language: Language): string {
+  const variant = languageTags.find((tag) => tag.split("-")[0] === language);
+  const isFallback = selectLanguage(languageTags) === language;
+  return variant ?? (isFallback ? languageTags[0] : undefined) ?? language;
+}

@@ -1,0 +1,5 @@
+import documents from "./documents.json";
+import shared from "./shared.json";
+import spreadsheets from "./spreadsheets.json";
+
+export const en = { documents, shared, spreadsheets };

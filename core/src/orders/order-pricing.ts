@@ -1,0 +1,8 @@
+import { calculateQuote, type QuoteInput } from "../pricing/calculate-quote";
+import type { Snapshot } from "./order";
+
+/** Returns `order` with a snapshot calculated from its own copies of the rates. */
+export function priceOrder<T extends QuoteInput>(order: T): T & { snapshot: Snapshot } {
+  const { cost, price, fees, tax, net } = calculateQuote(order);
+  return { ...order, snapshot: { cost, price, fees, tax, net } };
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema } from "./field-schemas";
+
+export const recordMetadataSchema = z.object({
+  id: idSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  /** The id of the device that made this version. */
+  updatedBy: idSchema,
+  deleted: z.boolean(),
+});
+
+export type RecordMetadata = z.infer<typeof recordMetadataSchema>;
+
+/** Returns a timestamp after `previousUpdatedAt`, even when the device's clock is behind it. */
+export function getNextUpdatedAt(previousUpdatedAt: string, now: Date): string {
+  return new Date(Math.max(now.getTime(), Date.parse(previousUpdatedAt) + 1)).toISOString();
+}
+
+export function excludeDeleted<T extends RecordMetadata>(records: readonly T[]): T[] {
+  return records.filter((record) => !record.deleted);
+}

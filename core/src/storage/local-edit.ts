@@ -1,0 +1,29 @@
+import { type CollectionName, RECORD_SCHEMAS, type RecordOf } from "../records/collections";
+import { getNextUpdatedAt } from "../records/record-metadata";
+import type { RecordEntry } from "./record-entry";
+
+/**
+ * Returns the entry that stores `edited` as a new version made on this device. `edited.updatedAt`
+ * identifies the version that the edit started from: when another device has replaced that version
+ * since, its change is kept in `replacedVersions`. Throws a ZodError when `edited` is invalid.
+ */
+export function applyLocalEdit<C extends CollectionName>(
+  collection: C,
+  stored: RecordEntry<RecordOf<C>> | undefined,
+  edited: RecordOf<C>,
+  { deviceId, now }: { deviceId: string; now: Date },
+): RecordEntry<RecordOf<C>> {
+  const storedUpdatedAt = stored?.record.updatedAt ?? edited.updatedAt;
+  const latestUpdatedAt = storedUpdatedAt > edited.updatedAt ? storedUpdatedAt : edited.updatedAt;
+  const record = RECORD_SCHEMAS[collection].parse({
+    ...edited,
+    updatedAt: getNextUpdatedAt(latestUpdatedAt, now),
+    updatedBy: deviceId,
+  });
+
+  const replacedVersions = [...(stored?.replacedVersions ?? [])];
+  if (stored && storedUpdatedAt !== edited.updatedAt && stored.record.updatedBy !== deviceId) {
+    replacedVersions.push(stored.record);
+  }
+  return { record, isPending: true, replacedVersions, rejectionErrors: null };
+}

@@ -1,0 +1,21 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap((name) => directories.map((entry) => path.join(entry, name))).find(
+      existsSync,
+    );
+  if (executablePath === undefined) {
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(", ")}; set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): { executablePath: string } {
+  return { executablePath: findChromium() };
+}

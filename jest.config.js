@@ -1,0 +1,31 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ES_MODULE_PACKAGES = "lucide-react-native|sonner-native|color|react-error-boundary";
+
+const mobileProject = {
+  displayName: "mobile",
+  preset: "jest-expo",
+  roots: ["<rootDir>/mobile", "<rootDir>/dev"],
+  testMatch: ["**/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/mobile/test/mock-modules.js"],
+  setupFilesAfterEnv: ["<rootDir>/mobile/test/setup.js"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/mobile/src/$1",
+    "^@test/(.*)$": "<rootDir>/mobile/test/$1",
+  },
+  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
+  ),
+};
+
+const nodeProject = {
+  displayName: "core",
+  testEnvironment: "node",
+  roots: ["<rootDir>/core", "<rootDir>/dashboard"],
+  testMatch: ["**/*.test.ts"],
+  setupFiles: ["<rootDir>/core/test/setup.ts"],
+  transform: { "\\.ts$": "@swc/jest" },
+};
+
+module.exports = { projects: [nodeProject, mobileProject], testTimeout: 120_000 };
