@@ -1,8 +1,19 @@
 import type { Order, OrderStatus } from "./order";
 
+/** A declined order keeps its status, so that reopening returns it to the same stage. */
+export type OrderStage = OrderStatus | "declined";
+
+export function getOrderStage(order: Order): OrderStage {
+  return order.declinedAt === null ? order.status : "declined";
+}
+
 /** Active means Open or In Queue, and neither declined nor deleted. */
 export function isOrderActive(order: Order): boolean {
   return !order.deleted && order.declinedAt === null && order.status !== "done";
+}
+
+export function isOrderQueued(order: Order): boolean {
+  return order.status === "queue" && isOrderActive(order);
 }
 
 /** `today` is a YYYY-MM-DD date in the device's time zone. */

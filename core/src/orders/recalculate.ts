@@ -1,0 +1,27 @@
+import { copyPricingSettings } from "../pricing/pricing-settings";
+import type { RecordLists } from "../records/collections";
+import { getProfile } from "../workshop/business-profile";
+import { applyCurrentRates } from "./job-rates";
+import type { OrderFields } from "./order";
+import { priceOrder } from "./order-pricing";
+
+type Workshop = Omit<RecordLists, "orders">;
+
+export function hasOtherCurrency(order: OrderFields, workshop: Pick<Workshop, "profile">): boolean {
+  return order.pricingSettings.currency !== getProfile(workshop).currency;
+}
+
+/** False when today's currency would relabel payments that were received in another one. */
+export function canRecalculateOrder(order: OrderFields, workshop: Workshop): boolean {
+  return order.payments.length === 0 || !hasOtherCurrency(order, workshop);
+}
+
+/** Prices the order with today's rates. A price that was agreed in another currency is dropped. */
+export function recalculateOrder<T extends OrderFields>(order: T, workshop: Workshop): T {
+  return priceOrder({
+    ...order,
+    jobs: order.jobs.map((job) => applyCurrentRates(job, workshop)),
+    pricingSettings: copyPricingSettings(getProfile(workshop)),
+    priceOverride: hasOtherCurrency(order, workshop) ? null : order.priceOverride,
+  });
+}
