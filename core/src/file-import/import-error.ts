@@ -1,3 +1,5 @@
+import { ImportCancelledError } from "./work-scheduler";
+
 export type ImportErrorCode = "noEstimates" | "encrypted" | "unsupported" | "corrupt" | "tooLarge";
 
 export const IMPORT_LIMITS = {
@@ -28,4 +30,10 @@ export function assertWithinLimit(limitName: ImportLimitName, value: number): vo
   const limit = IMPORT_LIMITS[limitName];
   if (value <= limit) return;
   throw new ImportError("tooLarge", `${limitName} ${value} exceeds the limit ${limit}`, limitName);
+}
+
+/** A failed read and a library's complaint about its input both mean an unreadable file. */
+export function rethrowAsImportError(error: unknown): never {
+  if (error instanceof ImportError || error instanceof ImportCancelledError) throw error;
+  throw Object.assign(new ImportError("corrupt", String(error)), { cause: error });
 }

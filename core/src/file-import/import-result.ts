@@ -1,3 +1,5 @@
+import type { ScanPlan } from "./fdm/purge/scan-plan";
+
 // Quantities are as the file states them. Null means unknown.
 
 export interface Thumbnail {
@@ -27,13 +29,18 @@ export interface SlicedPlate {
   name: string | null;
   printSeconds: number | null;
   totalGrams: number | null;
-  /** The part of `totalGrams` that goes to the flush and the prime tower. */
+  /**
+   * The part of `totalGrams` that goes to the flush and the prime tower. It exceeds the sum of the
+   * filaments' `purgeGrams` when the slicer leaves some purge out of every slot's `grams`.
+   */
   purgeGrams: number | null;
   /** An estimate of the flush that the printer's firmware adds on top of `totalGrams`. */
   firmwarePurgeGrams: number | null;
   colourChanges: number | null;
   filaments: SlicedFilament[];
   thumbnail: Thumbnail | null;
+  /** Present while `scanPurge` has work to do on this plate. */
+  scanPlan?: ScanPlan;
 }
 
 export interface SlicedResult {

@@ -1,0 +1,21 @@
+import type { ByteSource } from "../../byte-source";
+import type { SlicedResult } from "../../import-result";
+import type { WorkScheduler } from "../../work-scheduler";
+import { createFdmResult, hasEstimates } from "../create-result";
+import { createGcodePlate, parseGcode } from "../summary/parse-gcode";
+import { containsMove, readSummaryWindows } from "../summary/summary-text";
+
+/** Resolves with null when the file has no estimates, no generator line and no moves. */
+export async function readTextGcode(
+  source: ByteSource,
+  scheduler: WorkScheduler,
+): Promise<SlicedResult | null> {
+  const gcode = await parseGcode(await readSummaryWindows(source), scheduler);
+  const plate = createGcodePlate(gcode, { kind: "file" });
+  if (!hasEstimates(plate) && gcode.slicer === null && !containsMove(gcode.text)) return null;
+  return createFdmResult({
+    slicer: gcode.slicer,
+    printerModel: gcode.summary.printerModel,
+    plates: [plate],
+  });
+}

@@ -1,0 +1,56 @@
+import { CHARACTER, encodeAscii, hasPrefixAt } from "./gcode-bytes";
+
+export type MarkerKind =
+  | "layer"
+  | "towerRole"
+  | "otherRole"
+  | "flushStart"
+  | "flushEnd"
+  | "virtualMove"
+  | "externalPurge"
+  | "manualChange";
+
+export interface Marker {
+  kind: MarkerKind;
+  prefix: Uint8Array;
+}
+
+/**
+ * The starts of the comments that the scan acts on. The first match wins.
+ * A marker that can follow object moves must contain a "T", because the scan skips to that byte.
+ */
+const MARKER_KINDS_BY_PREFIX: [string, MarkerKind][] = [
+  ["LAYER_CHANGE", "layer"],
+  ["CHANGE_LAYER", "layer"],
+  ["LAYER:", "layer"],
+  ["TYPE:Wipe tower", "towerRole"],
+  ["TYPE:Prime tower", "towerRole"],
+  ["TYPE:PRIME-TOWER", "towerRole"],
+  ["TYPE:WIPE-TOWER", "towerRole"],
+  ["TYPE:", "otherRole"],
+  ["FEATURE: Prime tower", "towerRole"],
+  ["FEATURE: Wipe tower", "towerRole"],
+  ["FEATURE:", "otherRole"],
+  ["FLUSH_START", "flushStart"],
+  ["FLUSH_END", "flushEnd"],
+  ["VFLUSH_START", "flushStart"],
+  ["VFLUSH_END", "flushEnd"],
+  // Printers that flush by firmware command describe the flush for the slicer in these comments.
+  ["VG1 ", "virtualMove"],
+  ["EXTERNAL_PURGE ", "externalPurge"],
+  ["MANUAL_TOOL_CHANGE T", "manualChange"],
+];
+
+const MARKERS_BY_FIRST_BYTE: (Marker[] | undefined)[] = Array.from({ length: 256 });
+for (const [text, kind] of MARKER_KINDS_BY_PREFIX) {
+  (MARKERS_BY_FIRST_BYTE[text.charCodeAt(0)] ??= []).push({ kind, prefix: encodeAscii(text) });
+}
+
+export function findCommentText(bytes: Uint8Array, semicolonIndex: number): number {
+  return bytes[semicolonIndex + 1] === CHARACTER.space ? semicolonIndex + 2 : semicolonIndex + 1;
+}
+
+export function findMarkerAt(bytes: Uint8Array, index: number): Marker | null {
+  const markers = MARKERS_BY_FIRST_BYTE[bytes[index]!];
+  return markers?.find(({ prefix }) => hasPrefixAt(bytes, index, prefix)) ?? null;
+}
