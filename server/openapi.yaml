@@ -341,6 +341,14 @@ paths:
       operationId: pushChanges
       description: Stores each valid record whose `updatedAt` is later than the stored
         version's.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          example: '2027-03-15T12:00:00.123456Z'
+        description: The device's cursor. A record stored after it is returned, not
+          overwritten.
       tags:
       - sync
       requestBody:
@@ -1337,8 +1345,8 @@ components:
         superseded:
           allOf:
           - $ref: '#/components/schemas/RecordLists'
-          description: The stored version of each pushed record whose updatedAt was
-            not later.
+          description: The stored version of each pushed record that did not replace
+            it.
         rejected:
           type: array
           items:

@@ -17,22 +17,32 @@ def advance_cursor(account: Account, now: datetime) -> datetime:
 
 
 def select_winners(
-    account: Account, collection: Collection, records: list[RecordValues]
+    account: Account, collection: Collection, records: list[RecordValues], since: datetime | None
 ) -> tuple[list[RecordValues], set[str]]:
-    """Returns the records to write and the ids that lost. On a tie the stored version stays."""
+    """Returns the records to write and the ids that lost. On a tie the stored version stays.
+
+    So does a version stored after `since`. The device has not seen it, and replacing it would
+    lose another device's edit without any device noticing the conflict.
+    """
     stored_versions = (
         collection.select_records(account)
         .filter(id__in=[record["id"] for record in records])
-        .values_list("id", "updated_at")
+        .values_list("id", "updated_at", "changed_at")
     )
-    updated_at_by_id = {str(record_id): updated_at for record_id, updated_at in stored_versions}
+    updated_at_by_id = {}
+    unseen_ids = set()
+    for stored_id, updated_at, changed_at in stored_versions:
+        updated_at_by_id[str(stored_id)] = updated_at
+        if since is not None and changed_at > since:
+            unseen_ids.add(str(stored_id))
 
     # Keyed by id, because a batch may hold two versions of a record.
     winner_by_id = {}
     superseded_ids = set()
     for record in records:
         record_id = record["id"]
-        if record_id in updated_at_by_id and record["updated_at"] <= updated_at_by_id[record_id]:
+        updated_at = updated_at_by_id.get(record_id)
+        if record_id in unseen_ids or (updated_at and record["updated_at"] <= updated_at):
             superseded_ids.add(record_id)
         else:
             winner_by_id[record_id] = record
@@ -55,7 +65,7 @@ def write_records(account: Account, collection: Collection, records: list[Record
 
 
 @transaction.atomic
-def store_records(account: Account, records: RecordLists) -> RecordLists:
+def store_records(account: Account, records: RecordLists, since: datetime | None) -> RecordLists:
     """Applies the last-`updated_at` rule, and returns the stored version of each losing record.
 
     The account's row lock makes pushes commit in `changed_at` order, which the pull relies on.
@@ -63,7 +73,8 @@ def store_records(account: Account, records: RecordLists) -> RecordLists:
     account = lock_account(account)
     superseded: RecordLists = {}
     for collection in COLLECTIONS:
-        winners, superseded_ids = select_winners(account, collection, records[collection.name])
+        pushed_records = records[collection.name]
+        winners, superseded_ids = select_winners(account, collection, pushed_records, since)
         write_records(account, collection, winners)
         superseded[collection.name] = collection.read_records(account, id__in=superseded_ids)
     account.save(update_fields=["last_changed_at"])

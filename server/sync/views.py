@@ -14,6 +14,7 @@ from sync.push import store_records
 from sync.serializers.messages import (
     PullQuerySerializer,
     PullResponseSerializer,
+    PushQuerySerializer,
     PushRequestSerializer,
     PushResponseSerializer,
 )
@@ -47,12 +48,14 @@ class SyncView(ApiView):
 
     @extend_schema(
         operation_id="pushChanges",
+        parameters=[PushQuerySerializer],
         request=PushRequestSerializer,
         responses={200: PushResponseSerializer, **describe_errors(400, 401, 403, 413)},
     )
     def post(self, request: Request) -> Response:
         """Stores each valid record whose `updatedAt` is later than the stored version's."""
+        query = PushQuerySerializer.parse(request.query_params.dict())
         records, rejections = validate_records(PushRequestSerializer.parse(request.data))
-        superseded = store_records(get_account(request), records)
+        superseded = store_records(get_account(request), records, query.get("since"))
         body = {"superseded": superseded, "rejected": rejections}
         return Response(PushResponseSerializer(body).data)

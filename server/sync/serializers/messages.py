@@ -57,6 +57,13 @@ class PullResponseSerializer(RecordListsSerializer):
     logo_hash = HashField(allow_null=True, help_text="SHA-256 of the logo that the server holds.")
 
 
+class PushQuerySerializer(ApiSerializer):
+    since = CursorField(
+        required=False,
+        help_text="The device's cursor. A record stored after it is returned, not overwritten.",
+    )
+
+
 class PushRequestSerializer(ApiSerializer):
     """At most 500 records and 10 MiB in all. Each record is validated on its own."""
 
@@ -85,6 +92,6 @@ class PushResponseSerializer(ApiSerializer):
     """Every pushed record that is in neither list has been stored."""
 
     superseded = RecordListsSerializer(
-        help_text="The stored version of each pushed record whose updatedAt was not later."
+        help_text="The stored version of each pushed record that did not replace it."
     )
     rejected = ListField(RejectionSerializer())
