@@ -12,6 +12,7 @@ export const PAGE_FOOTER_DECLARATIONS = `font: 10px ${FONT_FAMILY}; color: ${mut
  * The width is that of A4 inside the margins. It is fixed because WebKit lays a page out narrower
  * than Chromium and then shrinks overflow to fit, so both engines arrive at the same scale.
  * WebKit ignores the page margin boxes, and drops backgrounds without `print-color-adjust`.
+ * Alternate glyphs, such as tabular figures, are off because they cannot be copied out of the PDF.
  */
 export const BASE_STYLESHEET = `
 @page {
@@ -30,7 +31,9 @@ body { margin: 0; }
   width: 680px;
   margin: 0 auto;
   color: var(--text);
-  font: 13px/1.45 ${FONT_FAMILY};
+  font: 14px/1.45 ${FONT_FAMILY};
+  font-variant-ligatures: no-contextual;
+  text-rendering: geometricPrecision;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: none;
   -webkit-print-color-adjust: exact;
@@ -48,7 +51,7 @@ body { margin: 0; }
 }
 .document .eyebrow { color: var(--accent); font-size: 15px; font-weight: 600; }
 .document .muted { color: var(--muted); }
-.document .figure { font-variant-numeric: tabular-nums; white-space: nowrap; }
+.document .figure { white-space: nowrap; }
 .document .swatch { flex: none; stroke: var(--outline); stroke-width: 1; }
 .document .paragraph { min-height: 0.6em; orphans: 2; widows: 2; }
 `;

@@ -47,12 +47,20 @@ function renderSummary({ jobs }: Order, { t, formatter }: DocumentLocale): SafeH
   </dl>`;
 }
 
-function renderJobs({ jobs }: Order, locale: DocumentLocale): SafeHtml[] {
+function renderJobs({ jobs, title, number }: Order, locale: DocumentLocale): SafeHtml[] {
+  const hasSeveralJobs = jobs.length > 1;
   return jobs.map((job, index) => {
-    const defaultName = locale.t("documents.jobSheet.unnamedJob", { number: index + 1 });
-    const name = renderUserText(hasText(job.name) ? job.name : defaultName);
-    const position = html`<span class="position figure">${`${index + 1}/${jobs.length}`}</span>`;
-    return renderJobSection(job, html`${jobs.length > 1 && position} ${name}`, locale);
+    const defaultName = hasSeveralJobs
+      ? locale.t("documents.jobSheet.unnamedJob", { number: index + 1 })
+      : title;
+    const reference = hasSeveralJobs
+      ? `#${formatOrderNumber(number)} · ${index + 1}/${jobs.length}`
+      : null;
+    return renderJobSection(
+      job,
+      { name: hasText(job.name) ? job.name : defaultName, reference },
+      locale,
+    );
   });
 }
 
@@ -69,7 +77,7 @@ export function buildJobSheet(order: Order, locale: DocumentLocale): PrintDocume
         ${renderParagraphs(order.notes)}
       </section>`
     }
-    ${renderJobs(order, locale)}
+    <div>${renderJobs(order, locale)}</div>
     <footer class="sign-off label">
       <p>${t("documents.jobSheet.printedBy")}</p>
       <p>${t("documents.jobSheet.checkedBy")}</p>

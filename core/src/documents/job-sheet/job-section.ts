@@ -9,6 +9,12 @@ import type { DocumentLocale } from "../document-locale";
 import { hasText, html, renderSwatch, renderUserText, type SafeHtml } from "../html";
 import { listPlateLabels } from "./plate-labels";
 
+interface JobHeading {
+  name: string;
+  /** Identifies the job on a page that is separated from the rest of the sheet. */
+  reference: string | null;
+}
+
 export function calculateJobGrams(job: Job): number {
   return calculateGramsByLine(job).reduce((total, grams) => total + grams, 0);
 }
@@ -89,18 +95,18 @@ function renderTasks(job: Job, { t, formatter }: DocumentLocale): SafeHtml {
   </div>`;
 }
 
-export function renderJobSection(job: Job, heading: SafeHtml, locale: DocumentLocale): SafeHtml {
+export function renderJobSection(job: Job, heading: JobHeading, locale: DocumentLocale): SafeHtml {
   const { t } = locale;
   const plates = listPlateLabels(job.plates).map(
     (label) => html`<li><span class="tick-box"></span><span class="figure">${label}</span></li>`,
   );
   return html`<section class="job">
     <header class="job-header">
-      <h2>${heading}</h2>
-      ${
-        job.sourceFileName !== null &&
-        html`<p class="muted">${renderUserText(job.sourceFileName)}</p>`
-      }
+      <div class="name">
+        <h2>${renderUserText(heading.name)}</h2>
+        ${job.sourceFileName !== null && html`<p class="muted">${renderUserText(job.sourceFileName)}</p>`}
+      </div>
+      ${heading.reference !== null && html`<p class="job-reference figure">${heading.reference}</p>`}
     </header>
     ${renderFacts(job, locale)}
     ${renderList(t("documents.jobSheet.filament"), "materials", renderMaterials(job, locale))}

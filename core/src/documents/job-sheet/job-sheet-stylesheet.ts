@@ -2,7 +2,6 @@ import { BASE_STYLESHEET } from "../base-stylesheet";
 
 /** The same for every order, so that a page under a CSP can serve it as a file. */
 export const JOB_SHEET_STYLESHEET = `${BASE_STYLESHEET}
-.job-sheet { font-size: 14px; }
 .job-sheet .label { font-size: 11px; }
 .job-sheet .masthead { display: flex; align-items: flex-start; gap: 24px; }
 .job-sheet .heading { flex: 1; }
@@ -14,9 +13,9 @@ export const JOB_SHEET_STYLESHEET = `${BASE_STYLESHEET}
 .job-sheet .deadline .label { color: var(--accent); }
 .job-sheet .deadline dd { font-size: 26px; font-weight: 700; white-space: nowrap; }
 
-.job-sheet .facts { display: flex; justify-content: space-between; gap: 28px; padding: 14px 18px; }
+.job-sheet .facts { display: flex; flex-wrap: wrap; gap: 10px 28px; padding: 14px 18px; }
 .job-sheet .fact { flex: none; }
-.job-sheet .fact:first-child { flex: 1; min-width: 110px; }
+.job-sheet .fact:first-child { flex: 1 1 auto; }
 .job-sheet .fact-value { font-size: 20px; font-weight: 700; line-height: 1.3; }
 .job-sheet .summary { margin-top: 20px; border-radius: 6px; background: var(--tint); }
 .job-sheet .summary .fact { flex: 1 0 auto; }
@@ -27,14 +26,19 @@ export const JOB_SHEET_STYLESHEET = `${BASE_STYLESHEET}
   border-radius: 6px;
   break-inside: avoid;
 }
+.job-sheet .job:first-child { break-inside: auto; }
+.job-sheet .job > * { break-inside: avoid; }
 .job-sheet .job-header {
+  display: flex;
+  align-items: baseline;
+  gap: 16px;
   padding: 11px 18px;
   border-bottom: 1px solid var(--border);
   border-radius: 5px 5px 0 0;
   background: var(--tint);
 }
 .job-sheet h2 { font-size: 19px; line-height: 1.3; }
-.job-sheet .position { color: var(--accent); margin-right: 6px; }
+.job-sheet .job-reference { color: var(--accent); font-size: 16px; font-weight: 600; }
 .job-sheet .list { padding: 12px 18px 14px; border-top: 1px solid var(--border); }
 .job-sheet .list li { display: flex; align-items: center; gap: 10px; break-inside: avoid; }
 .job-sheet .name { flex: 1; }

@@ -1,0 +1,24 @@
+import { strFromU8 } from "fflate";
+
+import { detectLogoMimeType, readLogoHeader } from "./logo-header";
+
+/** The server applies the same two limits. */
+export const MAX_LOGO_BYTES = 2 * 1024 * 1024;
+export const MAX_LOGO_PIXEL_COUNT = 25_000_000;
+
+export type LogoErrorCode = "tooLarge" | "unsupported" | "corrupt" | "tooManyPixels";
+
+/** Returns the reason why `bytes` cannot be the logo, or null when they can. */
+export function checkLogo(bytes: Uint8Array): LogoErrorCode | null {
+  if (bytes.length > MAX_LOGO_BYTES) return "tooLarge";
+  if (detectLogoMimeType(bytes) === null) return "unsupported";
+  const header = readLogoHeader(bytes);
+  if (header === null || header.width === 0 || header.height === 0) return "corrupt";
+  return header.width * header.height > MAX_LOGO_PIXEL_COUNT ? "tooManyPixels" : null;
+}
+
+/** Returns null unless `bytes` are a PNG or JPEG. */
+export function createLogoDataUrl(bytes: Uint8Array): string | null {
+  const mimeType = detectLogoMimeType(bytes);
+  return mimeType && `data:${mimeType};base64,${btoa(strFromU8(bytes, true))}`;
+}
