@@ -28,7 +28,7 @@ async function createToolpathStreamer(
       if (!entry) throw new ImportError("corrupt", `entry ${location.entryName} is missing`);
       return archive?.streamEntry(entry, onChunk);
     }
-    for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
+    for (let { offset } = location; offset < source.size; offset += CHUNK_BYTES) {
       await scheduler.yieldIfDue(offset / source.size);
       onChunk(await source.read(offset, CHUNK_BYTES));
     }

@@ -4,6 +4,7 @@ import type { WorkScheduler } from "../../work-scheduler";
 import { createFdmResult, hasEstimates } from "../create-result";
 import { createGcodePlate, parseGcode } from "../summary/parse-gcode";
 import { containsMove, readSummaryWindows } from "../summary/summary-text";
+import { findGcodeThumbnail } from "../thumbnail/gcode-thumbnail";
 
 /** Resolves with null when the file has no estimates, no generator line and no moves. */
 export async function readTextGcode(
@@ -11,11 +12,11 @@ export async function readTextGcode(
   scheduler: WorkScheduler,
 ): Promise<SlicedResult | null> {
   const gcode = await parseGcode(await readSummaryWindows(source), scheduler);
-  const plate = createGcodePlate(gcode, { kind: "file" });
+  const plate = createGcodePlate(gcode, { kind: "file", offset: 0 });
   if (!hasEstimates(plate) && gcode.slicer === null && !containsMove(gcode.text)) return null;
   return createFdmResult({
     slicer: gcode.slicer,
     printerModel: gcode.summary.printerModel,
-    plates: [plate],
+    plates: [{ ...plate, thumbnail: await findGcodeThumbnail(gcode.text, scheduler) }],
   });
 }

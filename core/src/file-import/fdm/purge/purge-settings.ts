@@ -25,19 +25,22 @@ function readFlushVolumes(comments: CommentIndex, slotCount: number): number[][]
   );
 }
 
-export function readPurgeSettings(comments: CommentIndex, slotCount: number): PurgeSettings {
+export function readPurgeSettings(
+  comments: CommentIndex,
+  slotCount: number,
+  nozzleNumbers: string = comments.get("filament_map"),
+): PurgeSettings {
   const isEnabled = (key: string): boolean => comments.get(key) === "1";
   const hasFlushMoves = comments.get("change_filament_gcode").includes("FLUSH_START");
   const lacksFlushMoves = isEnabled("single_extruder_multi_material") && !hasFlushMoves;
   const purgesInTower =
     isEnabled("wipe_tower") ||
     (isEnabled("enable_prime_tower") && isEnabled("purge_in_prime_tower"));
-  const nozzleNumbers = parseSlotNumbers(comments.get("filament_map"));
   return {
     isVolumetric: isEnabled("use_volumetric_e"),
     hasLoadMovesInTower: lacksFlushMoves && purgesInTower,
     hasFirmwareFlush: lacksFlushMoves && comments.get("purge_in_prime_tower") === "0",
-    nozzleBySlot: nozzleNumbers.map((nozzleNumber) => (nozzleNumber || 1) - 1),
+    nozzleBySlot: parseSlotNumbers(nozzleNumbers).map((nozzleNumber) => (nozzleNumber || 1) - 1),
     nozzleVolumesMm3: parseSlotNumbers(comments.get("nozzle_volume")).map((mm3) => mm3 ?? 0),
     flushVolumesMm3: readFlushVolumes(comments, slotCount),
   };

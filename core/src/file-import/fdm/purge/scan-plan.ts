@@ -4,7 +4,8 @@ import { countProjectSlots, type GcodeSummary } from "../summary/gcode-summary";
 import { estimateMeanFirmwareFlush } from "./firmware-flush";
 import { type PurgeSettings, readPurgeSettings } from "./purge-settings";
 
-export type ToolpathLocation = { kind: "file" } | { kind: "archiveEntry"; entryName: string };
+export type ToolpathLocation =
+  { kind: "file"; offset: number } | { kind: "archiveEntry"; entryName: string };
 
 /** What `scanPurge` needs to know about one plate, so that it reads only the toolpath. */
 export interface ScanPlan {
@@ -23,6 +24,8 @@ export interface PlateOrigin {
   /** Null when the file holds no toolpath that can be scanned. */
   location: ToolpathLocation | null;
   isFlushInSlotGrams?: boolean;
+  /** The plate's own `filament_map`, which overrides the project's. */
+  nozzleNumbers?: string;
 }
 
 function canScanAddValues(plate: SlicedPlate, summary: GcodeSummary): boolean {
@@ -37,7 +40,7 @@ export function planScan(plate: SlicedPlate, origin: PlateOrigin): SlicedPlate {
   if (!canScanAddValues(plate, summary)) return plate;
   const usedSlotCounts = plate.filaments.map(({ slot }) => slot + 1);
   const slotCount = Math.max(1, countProjectSlots(summary), ...usedSlotCounts);
-  const settings = readPurgeSettings(comments, slotCount);
+  const settings = readPurgeSettings(comments, slotCount, origin.nozzleNumbers);
   return {
     ...plate,
     firmwarePurgeGrams: estimateMeanFirmwareFlush(plate, settings),

@@ -2,13 +2,16 @@ import type { ByteSource } from "../../byte-source";
 import type { WorkScheduler } from "../../work-scheduler";
 
 const KIB = 1024;
-// With the two extra windows and their probes, these add up to less than 1 MiB.
+// With both extra windows, their probes and format detection, these stay under 1 MiB.
 export const HEAD_BYTES = 512 * KIB;
 export const TAIL_BYTES = 192 * KIB;
-const EXTRA_WINDOW_BYTES = 104 * KIB;
+const EXTRA_WINDOW_BYTES = 88 * KIB;
 const PROBE_BYTES = 2 * KIB;
 /** The phone decodes UTF-8 in JavaScript, so a whole window would hold the UI thread too long. */
 const DECODE_BYTES = 64 * KIB;
+
+/** It is not base64, so a thumbnail that spans a gap fails to decode. */
+const GAP_COMMENT = "; ...";
 
 const MOVE_PATTERN = /^[ \t]*G0?[0-3] /m;
 const LAYER_MARKER_PATTERN = /^; ?(LAYER_CHANGE|CHANGE_LAYER|LAYER:|layer \d)/m;
@@ -95,7 +98,7 @@ export async function decodeWindows(
       await scheduler.yieldIfDue(0);
     }
     if (offset === decodedOffset) text += windowText;
-    else text = dropLastLine(text) + windowText.replace(/^[^\n]*/, "");
+    else text = dropLastLine(text) + GAP_COMMENT + windowText.replace(/^[^\n]*/, "");
     decodedOffset = offset + bytes.length;
   }
   // Slicers end every line, so an open line after a toolpath is a truncated, wrong value.
