@@ -1,6 +1,6 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const ES_MODULE_PACKAGES = "lucide-react-native|sonner-native|color|react-error-boundary";
+const ES_MODULE_PACKAGES = "lucide-react-native|sonner-native|color|react-error-boundary|saxen";
 
 const mobileProject = {
   displayName: "mobile",
@@ -25,7 +25,8 @@ const nodeProject = {
   roots: ["<rootDir>/core", "<rootDir>/dashboard"],
   testMatch: ["**/*.test.ts"],
   setupFiles: ["<rootDir>/core/test/setup.ts"],
-  transform: { "\\.ts$": "@swc/jest" },
+  transform: { "\\.[jt]s$": "@swc/jest" },
+  transformIgnorePatterns: ["/node_modules/(?!saxen/)"],
 };
 
 module.exports = { projects: [nodeProject, mobileProject], testTimeout: 120_000 };

@@ -1,9 +1,13 @@
 import { type CollectionName, RECORD_SCHEMAS, type RecordOf } from "../records/collections";
-import { getNextUpdatedAt } from "../records/record-metadata";
+import { getNextUpdatedAt, type RecordMetadata } from "../records/record-metadata";
 import type { RecordEntry } from "./record-entry";
 
+function isSameVersion(first: RecordMetadata, second: RecordMetadata): boolean {
+  return first.updatedAt === second.updatedAt && first.updatedBy === second.updatedBy;
+}
+
 /**
- * Returns the entry that stores `edited` as a new version made on this device. `edited.updatedAt`
+ * Returns the entry that stores `edited` as a new version made on this device. Its metadata
  * identifies the version that the edit started from: when another device has replaced that version
  * since, its change is kept in `replacedVersions`. Throws a ZodError when `edited` is invalid.
  */
@@ -22,8 +26,8 @@ export function applyLocalEdit<C extends CollectionName>(
   });
 
   const replacedVersions = [...(stored?.replacedVersions ?? [])];
-  if (stored && storedUpdatedAt !== edited.updatedAt && stored.record.updatedBy !== deviceId) {
+  if (stored && stored.record.updatedBy !== deviceId && !isSameVersion(stored.record, edited)) {
     replacedVersions.push(stored.record);
   }
-  return { record, isPending: true, replacedVersions, rejectionErrors: null };
+  return { ...stored, record, isPending: true, replacedVersions, rejectionErrors: null };
 }

@@ -16,6 +16,8 @@ export interface RecordEntry<T> {
   replacedVersions: T[];
   /** The server's reasons for rejecting this version, or null. */
   rejectionErrors: string[] | null;
+  /** Identifies the latest version that is known to be on the server. Sync sets it. */
+  serverVersionKey?: string;
 }
 
 export type EntryMap<C extends CollectionName> = ReadonlyMap<string, RecordEntry<RecordOf<C>>>;

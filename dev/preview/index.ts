@@ -1,0 +1,47 @@
+/**
+ * The phone app in a browser, for screenshots and smoke tests. Query parameters: `demo` loads the
+ * demo workshop, `billing=SCENARIO` sets the fake store's scenario, and `api=URL` names the server.
+ */
+import { createApiClient } from "@layerworth/core/api/api-client";
+import { seedStorage } from "@layerworth/core/test/seed-storage";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import { registerApp } from "@/register-app";
+
+import { createDemoRecords } from "../demo-data";
+import { BILLING_SCENARIOS, createFakeBilling } from "../fakeBilling";
+import { PdfViewer, printService, shareService } from "./services/browser-documents";
+import { fileService } from "./services/browser-files";
+import { logoStore, tokenStore } from "./services/browser-storage";
+
+const query = new URLSearchParams(location.search);
+const apiUrl = query.get("api") ?? `http://${location.hostname}:8000`;
+const scenario = BILLING_SCENARIOS.find((name) => name === query.get("billing"));
+
+async function loadDemoWorkshop(): Promise<void> {
+  if ((await AsyncStorage.getItem("preferences")) !== null) return;
+  await seedStorage(AsyncStorage, createDemoRecords(new Date()));
+  const preferences = { hasFinishedOnboarding: true, language: null };
+  await AsyncStorage.setItem("preferences", JSON.stringify(preferences));
+}
+
+async function startPreview(): Promise<void> {
+  if (query.has("demo")) await loadDemoWorkshop();
+  registerApp({
+    billing: createFakeBilling(scenario ?? (query.has("demo") ? "yearly" : "free")),
+    storage: AsyncStorage,
+    tokenStore,
+    fileService,
+    logoStore,
+    printService,
+    shareService,
+    PdfViewer,
+    apiUrl,
+    apiClient: createApiClient({ baseUrl: apiUrl }),
+    getCurrentTime: () => new Date(),
+    generateId: randomUUID,
+  });
+}
+
+void startPreview();

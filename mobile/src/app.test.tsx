@@ -1,0 +1,24 @@
+import { screen } from "@testing-library/react-native";
+import { press } from "@test/interactions";
+import { renderApp } from "@test/render-app";
+
+it("starts on the calculator", async () => {
+  await renderApp();
+
+  expect(screen.getByRole("heading", { name: "Calculator" })).toBeOnTheScreen();
+});
+
+it("asks for an update when a newer release stored the data", async () => {
+  await renderApp({ prepare: ({ storage }) => storage.setItem("formatVersion", "99") });
+
+  expect(screen.getByText("Update Layerworth")).toBeOnTheScreen();
+});
+
+it("offers a retry when the storage cannot be opened", async () => {
+  const { services } = await renderApp({ prepare: ({ storage }) => (storage.isFull = true) });
+  services.storage.isFull = false;
+
+  await press("Try again");
+
+  expect(await screen.findByRole("heading", { name: "Calculator" })).toBeOnTheScreen();
+});

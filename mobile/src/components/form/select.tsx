@@ -1,0 +1,169 @@
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@layerworth/core/theme/tokens";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+
+import { Icon } from "@/components/ui/icon";
+import { Row, Stack } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useTheme } from "@/theme/theme";
+
+import { Field, type FieldLabels, useInputBoxStyle } from "./field";
+import { SearchInput } from "./search-input";
+
+const SEARCHABLE_OPTION_COUNT = 9;
+const LIST_MAX_HEIGHT = 320;
+
+export interface SelectOption<Value extends string> {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+  /** An action, such as "Add printer", in place of a choice. */
+  isAction?: boolean;
+}
+
+export interface SelectProps<Value extends string> extends FieldLabels {
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  placeholder?: string;
+  isDisabled?: boolean;
+}
+
+function OptionRow(props: { option: SelectOption<string>; isSelected: boolean }): ReactElement {
+  const { label, description, leading, isAction } = props.option;
+  return (
+    <Row gap="md" style={styles.option}>
+      {leading}
+      <Stack gap="none" fill>
+        <Text variant={isAction ? "bodyStrong" : "body"} tone={isAction ? "primary" : undefined}>
+          {label}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" tone="neutral" isMono>
+            {description}
+          </Text>
+        )}
+      </Stack>
+      {props.isSelected && <Icon icon={Check} tone="primary" size={18} />}
+    </Row>
+  );
+}
+
+/**
+ * The dropdown's own trigger has no role and shows an action as if it were chosen. So it is kept
+ * invisible, where it anchors the list, and a button that always shows `value` opens it.
+ */
+export function Select<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { options, value, onChange, placeholder, isDisabled = false, ...labels } = props;
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const dropdownRef = useRef<IDropdownRef>(null!);
+  const anchorRef = useRef<View>(null);
+  const [position, setPosition] = useState<"top" | "bottom" | null>(null);
+  const [query, setQuery] = useState("");
+  const boxStyle = useInputBoxStyle(position !== null, labels.error !== undefined);
+  const selectedOption = options.find((option) => option.value === value);
+  const selectedLabel = selectedOption?.label ?? placeholder ?? t("common.choose");
+  const isSearchable = options.length >= SEARCHABLE_OPTION_COUNT;
+
+  function openList(): void {
+    Keyboard.dismiss();
+    anchorRef.current?.measureInWindow((_x, y) => {
+      setPosition(y > windowHeight / 2 ? "top" : "bottom");
+      dropdownRef.current.open();
+    });
+  }
+
+  return (
+    <Field {...labels}>
+      <View ref={anchorRef} collapsable={false}>
+        <View aria-hidden={position === null} style={styles.anchor}>
+          <Dropdown
+            ref={dropdownRef}
+            // The dropdown writes an index into each item, so it gets copies.
+            data={options.map((option) => ({ ...option }))}
+            labelField="label"
+            valueField="value"
+            value={value}
+            accessibilityLabel={t("common.choose")}
+            placeholder=""
+            selectedTextProps={{ style: styles.hidden }}
+            renderRightIcon={() => null}
+            style={styles.dropdown}
+            mode={isSearchable ? "modal" : "default"}
+            dropdownPosition={isSearchable ? "bottom" : (position ?? "bottom")}
+            backgroundColor={isSearchable ? colours.backdrop : undefined}
+            inverted={false}
+            autoScroll={false}
+            maxHeight={LIST_MAX_HEIGHT}
+            activeColor={colours.raised}
+            containerStyle={[
+              styles.list,
+              isSearchable && styles.searchableList,
+              { backgroundColor: colours.card, borderColor: colours.inputBorder },
+            ]}
+            search={isSearchable}
+            onChangeText={setQuery}
+            renderInputSearch={(onSearch) => (
+              <View style={styles.search}>
+                <SearchInput label={t("common.search")} value={query} onChange={onSearch} />
+              </View>
+            )}
+            renderItem={(option) => (
+              <OptionRow option={option} isSelected={option.value === value} />
+            )}
+            onChange={(option: SelectOption<Value>) => onChange(option.value)}
+            onBlur={() => setPosition(null)}
+          />
+        </View>
+        <Touchable
+          role="combobox"
+          aria-label={labels.label}
+          aria-valuetext={selectedLabel}
+          aria-expanded={position !== null}
+          disabled={isDisabled}
+          onPress={openList}
+          style={[boxStyle, styles.trigger, isDisabled && { borderColor: colours.border }]}
+        >
+          <Row>
+            {selectedOption?.leading}
+            <Text
+              variant="input"
+              tone={selectedOption ? undefined : "neutral"}
+              numberOfLines={1}
+              fill
+            >
+              {selectedLabel}
+            </Text>
+            <Icon icon={ChevronDown} tone="neutral" size={18} />
+          </Row>
+        </Touchable>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: "absolute", inset: 0 },
+  dropdown: { flex: 1 },
+  hidden: { display: "none" },
+  trigger: { justifyContent: "center" },
+  list: { borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
+  // Stays in the upper half of the screen, clear of the keyboard.
+  searchableList: {
+    width: "90%",
+    minWidth: 288,
+    height: LIST_MAX_HEIGHT + 40,
+    marginBottom: "auto",
+    marginTop: 64,
+  },
+  search: { padding: SPACING.sm },
+  option: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

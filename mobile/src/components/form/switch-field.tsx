@@ -1,0 +1,25 @@
+import { MIN_TOUCH_SIZE } from "@layerworth/core/theme/tokens";
+import type { ReactElement } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { Switch } from "react-native-paper";
+
+import { Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+
+import type { FieldBinding } from "./field";
+
+export function SwitchField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+}: FieldBinding<Values, boolean> & { label: string }): ReactElement {
+  const { field } = useController({ control, name });
+  return (
+    <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
+      <Text fill aria-hidden>
+        {label}
+      </Text>
+      <Switch aria-label={label} value={field.value} onValueChange={field.onChange} />
+    </Row>
+  );
+}

@@ -1,0 +1,97 @@
+import { SPACING } from "@layerworth/core/theme/tokens";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  StyleSheet,
+} from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+
+import { Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { useTheme } from "@/theme/theme";
+import { FONTS, TEXT_STYLES } from "@/theme/typography";
+
+import { Field, type FieldLabels, useInputBoxStyle } from "./field";
+
+export interface TextInputProps extends FieldLabels, NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+  /** Shown inside the box at the right, such as "g" or a currency sign. */
+  unit?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isMono?: boolean;
+}
+
+export function TextInput({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  unit,
+  leading,
+  trailing,
+  isMono = false,
+  onBlur,
+  style,
+  ...inputProps
+}: TextInputProps): ReactElement {
+  const { scheme, colours } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle(isFocused, error !== undefined);
+  const singleLineProps: NativeTextInputProps = {
+    returnKeyType: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => KeyboardController.setFocusTo("next"),
+  };
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <Row style={[boxStyle, inputProps.readOnly && { borderColor: colours.border }]}>
+        {leading}
+        <NativeTextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? unit}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colours.mutedText}
+          cursorColor={colours.primary}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { color: colours.text, fontFamily: isMono ? FONTS.mono : FONTS.regular },
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+          {...(inputProps.multiline ? {} : singleLineProps)}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <Text tone="neutral" aria-hidden style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {trailing}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: "stretch",
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+    fontSize: TEXT_STYLES.input.fontSize,
+    // The box around the input shows the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  multiline: { minHeight: 88, maxHeight: 220, textAlignVertical: "top" },
+  unit: { flexShrink: 0 },
+});

@@ -1,0 +1,3 @@
+export function SyncTriggers(): null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+/** Calls `onForeground` on mount, and each time the app returns to the foreground. */
+export function useForegroundEffect(onForeground: () => void): void {
+  const handleForeground = useEffectEvent(onForeground);
+
+  useEffect(() => {
+    handleForeground();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") handleForeground();
+    });
+    return () => subscription.remove();
+  }, []);
+}

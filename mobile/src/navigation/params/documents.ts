@@ -1,0 +1,5 @@
+export type DocumentParams = {
+  QuotePreview: { orderId: string };
+  JobSheet: { orderId: string };
+  BusinessProfile: undefined;
+};

@@ -1,0 +1,29 @@
+import { createApiClient } from "@layerworth/core/api/api-client";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import { createFileService } from "./file-service";
+import { logoStore } from "./logo-store";
+import { PdfViewer } from "./pdf-viewer";
+import { printService } from "./print-service";
+import type { Services } from "./services";
+import { shareService } from "./share-service";
+import { tokenStore } from "./token-store";
+
+/** Creates the phone's own services. The entry point adds the billing. */
+export function createDeviceServices(serverAddress: string): Omit<Services, "billing"> {
+  const apiUrl = serverAddress.replace(/\/+$/, "");
+  return {
+    storage: AsyncStorage,
+    tokenStore,
+    fileService: createFileService(),
+    logoStore,
+    printService,
+    shareService,
+    PdfViewer,
+    apiUrl,
+    apiClient: createApiClient({ baseUrl: apiUrl }),
+    getCurrentTime: () => new Date(),
+    generateId: randomUUID,
+  };
+}

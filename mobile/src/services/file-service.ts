@@ -1,0 +1,74 @@
+import { randomUUID } from "expo-crypto";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, FileMode, Paths } from "expo-file-system";
+import { Linking } from "react-native";
+
+import type { FileReference, FileService, OpenedFile } from "./services";
+
+const FILE_URI_PATTERN = /^(file|content):\/\//;
+
+async function pickFile(mimeTypes: string[] = ["*/*"]): Promise<FileReference | null> {
+  // A cloud provider's own URI may not support random access, and a cached copy does.
+  const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  const asset = result.assets?.[0];
+  return asset ? { uri: asset.uri, name: asset.name } : null;
+}
+
+/** Android opens another app's `content://` URI only as a stream, so it is copied first. */
+async function getSeekableFile(uri: string): Promise<File> {
+  if (!uri.startsWith("content://")) return new File(uri);
+  const copy = new File(Paths.cache, randomUUID());
+  await new File(uri).copy(copy);
+  return copy;
+}
+
+/** The picker copies into the cache, and iOS copies an opened document into Documents/Inbox. */
+function isOwnCopy(file: File): boolean {
+  const normalize = (uri: string): string => uri.replace(/^file:\/+(private\/)?/, "");
+  const directories = [Paths.cache.uri, Paths.join(Paths.document.uri, "Inbox")];
+  return directories.some((directory) => normalize(file.uri).startsWith(normalize(directory)));
+}
+
+async function openFile({ uri }: FileReference): Promise<OpenedFile> {
+  const file = await getSeekableFile(uri);
+  const handle = file.open(FileMode.ReadOnly);
+  const size = file.size;
+  return {
+    source: {
+      size,
+      read: async (offset, length) => {
+        const availableLength = Math.min(length, size - offset);
+        if (availableLength <= 0) return new Uint8Array(0);
+        handle.offset = offset;
+        return handle.readBytes(availableLength);
+      },
+    },
+    close: () => {
+      handle.close();
+      if (isOwnCopy(file) && file.exists) file.delete();
+    },
+  };
+}
+
+/** A document provider encodes the whole path into the URI's last segment. */
+function getFileName(uri: string): string {
+  const path = uri.replace(/[?#].*$/, "").replace(/%(?![0-9a-f]{2})/gi, "%25");
+  return decodeURIComponent(path).split(/[/:]/).at(-1) ?? "";
+}
+
+export function createFileService(): FileService {
+  let hasReportedInitialUrl = false;
+
+  function subscribeToIncomingFiles(listener: (reference: FileReference) => void): () => void {
+    const reportUrl = (uri: string | null): void => {
+      if (uri !== null && FILE_URI_PATTERN.test(uri)) listener({ uri, name: getFileName(uri) });
+    };
+    // Linking returns the launch URL for as long as the app runs.
+    if (!hasReportedInitialUrl) void Linking.getInitialURL().then(reportUrl);
+    hasReportedInitialUrl = true;
+    const subscription = Linking.addEventListener("url", ({ url }) => reportUrl(url));
+    return () => subscription.remove();
+  }
+
+  return { pickFile, openFile, subscribeToIncomingFiles };
+}

@@ -1,0 +1,105 @@
+import { createHash } from "node:crypto";
+
+import { createApiClient } from "@layerworth/core/api/api-client";
+import { createMemoryByteSource } from "@layerworth/core/file-import/byte-source";
+import { generateId, NOW } from "@layerworth/core/test/builders";
+import { createMemoryStorage } from "@layerworth/core/test/memory-storage";
+import { View } from "react-native";
+
+import type { SharedFile } from "@/services/document-services";
+import type { FileReference } from "@/services/services";
+
+import { type BillingScenario, createFakeBilling } from "../../dev/fakeBilling";
+
+const API_URL = "https://api.example.com";
+
+function createFileService() {
+  const contents = new Map<string, Uint8Array>();
+  const queuedPicks: FileReference[] = [];
+  const listeners = new Set<(reference: FileReference) => void>();
+  const openUris = new Set<string>();
+
+  function addFile(name: string, content: string | Uint8Array): FileReference {
+    const uri = `file:///cache/${contents.size}`;
+    contents.set(uri, typeof content === "string" ? new TextEncoder().encode(content) : content);
+    return { uri, name };
+  }
+
+  return {
+    openUris,
+    /** Sets the file that the next picker returns. Without one, the picker is cancelled. */
+    queuePick: (name: string, content: string | Uint8Array) =>
+      queuedPicks.push(addFile(name, content)),
+    /** Opens a file with the app, as a file manager would. */
+    sendIncomingFile: (name: string, content: string | Uint8Array) =>
+      listeners.forEach((listener) => listener(addFile(name, content))),
+    pickFile: async () => queuedPicks.shift() ?? null,
+    openFile: async ({ uri }: FileReference) => {
+      openUris.add(uri);
+      return {
+        source: createMemoryByteSource(contents.get(uri)!),
+        close: () => openUris.delete(uri),
+      };
+    },
+    subscribeToIncomingFiles: (listener: (reference: FileReference) => void) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createLogoStore() {
+  const logos = new Map<string, Uint8Array>();
+  return {
+    saveLogo: async (bytes: Uint8Array) => {
+      const hash = createHash("sha256").update(bytes).digest("hex");
+      logos.set(hash, bytes);
+      return hash;
+    },
+    readLogo: async (hash: string) => logos.get(hash) ?? null,
+  };
+}
+
+function createTokenStore() {
+  let token: string | null = null;
+  return {
+    getToken: async () => token,
+    setToken: async (value: string) => void (token = value),
+    deleteToken: async () => void (token = null),
+  };
+}
+
+async function rejectAsOffline(): Promise<Response> {
+  throw new TypeError("Network request failed");
+}
+
+export interface TestServiceOptions {
+  billingScenario?: BillingScenario;
+  /** The network. By default the phone is offline. */
+  fetch?: (request: Request) => Promise<Response>;
+}
+
+export function createTestServices({ billingScenario, fetch }: TestServiceOptions = {}) {
+  const clock = { now: NOW };
+  const getCurrentTime = () => clock.now;
+  return {
+    clock,
+    getCurrentTime,
+    generateId,
+    billing: createFakeBilling(billingScenario, getCurrentTime),
+    storage: createMemoryStorage(),
+    tokenStore: createTokenStore(),
+    fileService: createFileService(),
+    logoStore: createLogoStore(),
+    printService: {
+      renderPdf: jest.fn(async (_html: string) => "file:///cache/document.pdf"),
+      printPdf: jest.fn(async (_uri: string) => undefined),
+    },
+    shareService: { shareFile: jest.fn(async (_file: SharedFile) => undefined) },
+    PdfViewer: ({ uri }: { uri: string }) => <View testID="pdf-viewer" aria-label={uri} />,
+    apiUrl: API_URL,
+    apiClient: createApiClient({ baseUrl: API_URL, fetch: fetch ?? rejectAsOffline }),
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
