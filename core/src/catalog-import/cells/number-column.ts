@@ -1,0 +1,155 @@
+import { roundQuantity } from "../../money/decimal";
+import type { ColumnMapping } from "../mapping/column-mapping";
+import type { Table } from "../mapping/table";
+import {
+  type ColumnQuestion,
+  createSeparatorChoices,
+  createUnitChoices,
+  findAmbiguousWeight,
+  findDecimalSeparator,
+  findPlausibleRole,
+  getReading,
+  hasTwoReadings,
+  type QuestionChoice,
+} from "./column-question";
+import { removeCurrencyMark } from "./currency-marks";
+import { createNumberCellParser, type NumberCell } from "./number-cell";
+import { findHeaderFactor, NUMBER_FIELDS, type NumberFieldName } from "./number-fields";
+import type { CellResult, ProblemCode, RowProblem } from "./row-problem";
+
+export interface NumberColumn {
+  results: CellResult<number>[];
+  questions: ColumnQuestion[];
+  currencyMarks: Set<string>;
+}
+
+type Question = Pick<ColumnQuestion, "kind" | "exampleText" | "choices">;
+
+interface ColumnContext {
+  field: NumberFieldName;
+  mapping: ColumnMapping;
+  /** Converts the unit that the header names. */
+  headerFactor: number | null;
+  questions: Question[];
+}
+
+/** Returns each cell's number, or null where it has two readings and the owner has not chosen. */
+function chooseReadings(cells: readonly NumberCell[], context: ColumnContext): (number | null)[] {
+  const separator = findDecimalSeparator(cells);
+  return cells.map((cell) => {
+    if (!hasTwoReadings(cell)) {
+      return Number.isNaN(cell.withDecimalPoint) ? cell.withDecimalComma : cell.withDecimalPoint;
+    }
+    if (separator !== null)
+      return separator === "." ? cell.withDecimalPoint : cell.withDecimalComma;
+
+    const factor = cell.factor || (context.headerFactor ?? 1);
+    const plausibleRole = findPlausibleRole(cell, NUMBER_FIELDS[context.field], factor);
+    if (plausibleRole === null && context.questions.length === 0) {
+      const choices = createSeparatorChoices(cell, factor);
+      context.questions.push({ kind: "separator", exampleText: cell.text, choices });
+    }
+    const role = plausibleRole ?? context.mapping.separatorRole;
+    return role === undefined ? null : getReading(cell, role);
+  });
+}
+
+/** Returns the factor for cells that name no unit, or null while the owner has not chosen one. */
+function chooseFactor(
+  cells: readonly NumberCell[],
+  readings: readonly (number | null)[],
+  context: ColumnContext,
+): number | null {
+  const mayBeKilograms = context.field === "spoolWeight" || context.field === "gramsLeft";
+  if (context.headerFactor !== null || !mayBeKilograms) return context.headerFactor ?? 1;
+  const weights = readings.map((reading, index) =>
+    cells[index]!.factor === null ? (reading ?? Infinity) : 0,
+  );
+  const weight = findAmbiguousWeight(weights);
+  if (weight === null) return 1;
+  const exampleText = cells[weights.indexOf(weight)]!.text;
+  context.questions.push({ kind: "unit", exampleText, choices: createUnitChoices(weight) });
+  return context.mapping.unitFactor ?? null;
+}
+
+function createProblem(code: ProblemCode, field: NumberFieldName, text: string): RowProblem {
+  return { code, field, text };
+}
+
+/** Checks a value against its field's bounds, and rounds it to the decimals that a record holds. */
+export function checkNumber(
+  value: number,
+  field: NumberFieldName,
+  text: string,
+): number | RowProblem {
+  const { minimum, maximum, isInteger } = NUMBER_FIELDS[field];
+  if (value < minimum) return { code: "tooSmall", field, text, limit: minimum };
+  if (value > maximum) return { code: "tooBig", field, text, limit: maximum };
+  const roundedValue = Math.round(value * 100) / 100 === value ? value : roundQuantity(value);
+  if (isInteger && !Number.isInteger(roundedValue)) return createProblem("notInteger", field, text);
+  return roundedValue;
+}
+
+function convertReading(
+  { text, factor: cellFactor }: NumberCell,
+  reading: number | null,
+  columnFactor: number | null,
+  field: NumberFieldName,
+): number | RowProblem {
+  const factor = cellFactor ?? columnFactor;
+  if (Number.isNaN(reading)) return createProblem("notNumber", field, text);
+  if (Number.isNaN(factor)) return createProblem("unknownUnit", field, text);
+  if (reading === null) return createProblem("ambiguousSeparator", field, text);
+  if (factor === null) return createProblem("ambiguousUnit", field, text);
+  return checkNumber(reading * factor, field, text);
+}
+
+function findChosenIndex(
+  choices: readonly QuestionChoice[],
+  mapping: ColumnMapping,
+): number | null {
+  const index = choices.findIndex(({ answer }) =>
+    answer.separatorRole
+      ? answer.separatorRole === mapping.separatorRole
+      : answer.unitFactor === mapping.unitFactor,
+  );
+  return index === -1 ? null : index;
+}
+
+export function readNumberColumn(
+  table: Table,
+  field: NumberFieldName,
+  mapping: ColumnMapping,
+): NumberColumn {
+  const { columnIndex } = mapping;
+  const { units, isMoney } = NUMBER_FIELDS[field];
+  const { header } = table.columns.find((column) => column.index === columnIndex)!;
+  const parseCell = createNumberCellParser(NUMBER_FIELDS[field]);
+  const rowCells = table.rows.map((row) => parseCell(row[columnIndex]));
+  const cells = [...new Set(rowCells)].filter((cell) => cell !== null);
+
+  const headerFactor = findHeaderFactor(header, units);
+  const context: ColumnContext = { field, mapping, headerFactor, questions: [] };
+  const readings = chooseReadings(cells, context);
+  const factor = chooseFactor(cells, readings, context);
+
+  const resultByCell = new Map<NumberCell | null, number | RowProblem>();
+  const currencyMarks = new Set<string>();
+  const headerMark = isMoney ? removeCurrencyMark(header).currencyMark : null;
+  if (headerMark !== null) currencyMarks.add(headerMark);
+  cells.forEach((cell, index) => {
+    resultByCell.set(cell, convertReading(cell, readings[index]!, factor, field));
+    if (cell.currencyMark !== null) currencyMarks.add(cell.currencyMark);
+  });
+
+  return {
+    results: rowCells.map((cell) => resultByCell.get(cell)),
+    questions: context.questions.map((question) => ({
+      ...question,
+      columnIndex,
+      field,
+      chosenIndex: findChosenIndex(question.choices, mapping),
+    })),
+    currencyMarks,
+  };
+}

@@ -1,0 +1,30 @@
+import type { ColumnField } from "../fields";
+
+export type ProblemCode =
+  | "missing"
+  | "notNumber"
+  | "notInteger"
+  | "unknownUnit"
+  | "ambiguousSeparator"
+  | "ambiguousUnit"
+  | "tooSmall"
+  | "tooBig"
+  | "tooLong"
+  | "invalidCharacters"
+  | "unknownCategory"
+  | "unknownTechnology"
+  | "invalidColour"
+  | "extraCells"
+  | "severalMatches";
+
+/** Why a row cannot be imported. The owner reads the text under `spreadsheets.problem.<code>`. */
+export interface RowProblem {
+  code: ProblemCode;
+  field: ColumnField;
+  /** The cell as the owner wrote it. */
+  text: string;
+  limit?: number;
+}
+
+/** Undefined stands for an empty cell. */
+export type CellResult<T> = T | RowProblem | undefined;

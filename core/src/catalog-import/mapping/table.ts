@@ -1,0 +1,66 @@
+import { getCellText, isRowEmpty, listCellTexts, type Row, type Sheet } from "../workbook/sheet";
+import { MAX_DATA_ROW_COUNT, SpreadsheetError } from "../workbook/spreadsheet-error";
+import { isUnitRow } from "./header-row";
+
+export interface TableColumn {
+  index: number;
+  /** Empty when the column has none. A unit from the row below is appended. */
+  header: string;
+  /** The first distinct values. */
+  samples: string[];
+}
+
+/** The part of a sheet from its header down, without empty rows and empty columns. */
+export interface Table {
+  delimiter: Sheet["delimiter"];
+  columns: TableColumn[];
+  rows: Row[];
+  /** The number that a spreadsheet program shows for the row at the same index. */
+  rowNumbers: number[];
+}
+
+const MAX_SAMPLE_COUNT = 12;
+const SAMPLED_ROW_COUNT = 200;
+const LETTER_COUNT = 26;
+
+/** Returns A for index 0 and AA for index 26. */
+export function getColumnLetter(index: number): string {
+  const prefix = index < LETTER_COUNT ? "" : getColumnLetter(Math.floor(index / LETTER_COUNT) - 1);
+  return prefix + String.fromCharCode("A".charCodeAt(0) + (index % LETTER_COUNT));
+}
+
+function listColumns(headers: readonly string[], rows: readonly Row[]): TableColumn[] {
+  const sampledRows = rows.slice(0, SAMPLED_ROW_COUNT);
+  const columnCount = Math.max(headers.length, ...sampledRows.map((row) => row.length));
+  return Array.from({ length: columnCount }, (_, index) => {
+    const texts = new Set(sampledRows.map((row) => getCellText(row[index])).filter(Boolean));
+    return { index, header: headers[index] ?? "", samples: [...texts].slice(0, MAX_SAMPLE_COUNT) };
+  }).filter(({ header, samples }) => header !== "" || samples.length > 0);
+}
+
+/** A null `headerRowIndex` reads every row as data. Throws a SpreadsheetError past the row limit. */
+export function createTable(sheet: Sheet, headerRowIndex: number | null): Table {
+  let headers = headerRowIndex === null ? [] : listCellTexts(sheet.rows[headerRowIndex]);
+  let startIndex = headerRowIndex === null ? 0 : headerRowIndex + 1;
+  const units = listCellTexts(sheet.rows[startIndex]);
+  if (headerRowIndex !== null && isUnitRow(units)) {
+    headers = headers.map((header, index) =>
+      units[index] ? `${header} (${units[index]})` : header,
+    );
+    startIndex += 1;
+  }
+
+  const rows: Row[] = [];
+  const rowNumbers: number[] = [];
+  for (let rowIndex = startIndex; rowIndex < sheet.rows.length; rowIndex += 1) {
+    const row = sheet.rows[rowIndex];
+    if (isRowEmpty(row)) continue;
+    rows.push(row!);
+    rowNumbers.push(rowIndex + 1);
+  }
+  if (rows.length > MAX_DATA_ROW_COUNT) {
+    const message = `rowCount ${rows.length} exceeds MAX_DATA_ROW_COUNT ${MAX_DATA_ROW_COUNT}`;
+    throw new SpreadsheetError("tooManyRows", message);
+  }
+  return { delimiter: sheet.delimiter, columns: listColumns(headers, rows), rows, rowNumbers };
+}

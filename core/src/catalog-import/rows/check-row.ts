@@ -1,0 +1,40 @@
+import { MAX_NAME_LENGTH } from "../../records/field-schemas";
+import { checkNumber } from "../cells/number-column";
+import { resemblesNumber } from "../cells/number-text";
+import type { RowProblem } from "../cells/row-problem";
+import { PRICE_FIELDS } from "../fields";
+import type { Table } from "../mapping/table";
+import { getCellText, type Row } from "../workbook/sheet";
+import type { ValidRow } from "./catalog-row";
+
+/** Checks the values that were derived from several cells, and rounds a calculated price. */
+export function checkDerivedValues(row: ValidRow, hasPriceColumn: boolean): ValidRow | RowProblem {
+  const { name } = row.values;
+  if (name === "") return { code: "missing", field: "name", text: "" };
+  if (name.length > MAX_NAME_LENGTH) {
+    return { code: "tooLong", field: "name", text: name, limit: MAX_NAME_LENGTH };
+  }
+  const field = PRICE_FIELDS[row.collection];
+  const price = row.values[field];
+  if (price === undefined) return hasPriceColumn ? { code: "missing", field, text: "" } : row;
+  if (row.packPrice === null) return row;
+  const result = checkNumber(price, field, String(price));
+  return typeof result === "number"
+    ? { ...row, values: { ...row.values, [field]: result } }
+    : result;
+}
+
+/**
+ * Returns a check for a CSV row with digits right of the last header. An unquoted "19,99" in a file
+ * with commas between fields shifts the cells like that, and would otherwise be read as 19.
+ */
+export function createWidthCheck(table: Table): (row: Row) => RowProblem | null {
+  const lastHeader = table.columns.filter(({ header }) => header !== "").at(-1);
+  if (table.delimiter !== "," || lastHeader === undefined) return () => null;
+  return (row) => {
+    const text = getCellText(row[lastHeader.index + 1]);
+    return text !== "" && resemblesNumber(text)
+      ? { code: "extraCells", field: "name", text }
+      : null;
+  };
+}
