@@ -1,6 +1,6 @@
 import type { ZipArchive } from "../archive/zip-archive";
 import type { SlicedResult } from "../import-result";
-import { readGcodeArchive } from "./gcode-archive";
+import { readChituboxArchive } from "./chitubox-archive";
 import { readPwszArchive } from "./pwsz-archive";
 import { createResinResult } from "./resin-result";
 import { readSl1Archive } from "./sl1-archive";
@@ -10,6 +10,6 @@ export async function readResinArchive(archive: ZipArchive): Promise<SlicedResul
   const values =
     (await readSl1Archive(archive)) ??
     (await readPwszArchive(archive)) ??
-    (await readGcodeArchive(archive));
+    (await readChituboxArchive(archive));
   return values && createResinResult(values);
 }

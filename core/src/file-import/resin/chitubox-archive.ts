@@ -7,7 +7,7 @@ import type { ResinValues } from "./resin-result";
 const IDENTIFYING_ENTRIES = ["run.gcode", "slice.gcode", "slice.conf"];
 
 /** Chitubox ZIP and Nova3D CWS: layer images beside one G-code entry, whose name varies. */
-export async function readGcodeArchive(archive: ZipArchive): Promise<ResinValues | null> {
+export async function readChituboxArchive(archive: ZipArchive): Promise<ResinValues | null> {
   const gcodeEntry = archive.entries.find(({ name }) => /^[^/]+\.gcode$/i.test(name));
   if (!gcodeEntry) return null;
   const values = parseResinGcodeHeader(
