@@ -15,7 +15,6 @@ import { type BgcodeBlock, BLOCK_TYPE, listBgcodeBlocks, readBlockData } from ".
 
 const INI_ENCODING = 0;
 const QOI_FORMAT = 2;
-const INI_LINE_PATTERN = /^([^=\n]{1,64})=(.*)/gm;
 
 async function readMetadata(
   source: ByteSource,
@@ -33,9 +32,7 @@ async function readMetadata(
   for (const block of iniBlocks) {
     const bytes = (await readBlockData(source, block, scheduler)).subarray(0, HEAD_BYTES);
     const text = await decodeWindows([{ offset: 0, bytes }], scheduler);
-    for (const [, key = "", value = ""] of text.matchAll(INI_LINE_PATTERN)) {
-      metadata.add(key.trim(), value.trim());
-    }
+    await metadata.addText(text, "ini", scheduler);
   }
   return metadata;
 }

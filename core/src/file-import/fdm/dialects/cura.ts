@@ -1,7 +1,6 @@
 import type { CommentIndex } from "../summary/comment-index";
 import { createUsage, type SlotUsage } from "../summary/gcode-summary";
 import {
-  MAX_SLOT_COUNT,
   parseDuration,
   parseLabel,
   parseNumber,
@@ -10,9 +9,12 @@ import {
 } from "../summary/parse-values";
 import { type Dialect, getExtruderValues } from "./dialect";
 
-/** The engine writes this time before slicing, and the front end normally replaces it. */
+/** The engine writes these before slicing, and the front end normally replaces them. */
 const PLACEHOLDER_TIME = "6666";
+const PLACEHOLDER_VOLUMES = ["6666", "666"];
+const MAX_AMOUNTS_LENGTH = 512;
 const AMOUNT_PATTERN = /(\d{1,12}(?:[.,]\d{1,20})?(?:e[+-]\d+)?) ?(mm3|mm|m|g)\b/g;
+/** The profile at the end of the file is split over these lines at arbitrary positions. */
 const SETTINGS_LINE_PATTERN = /^;SETTING_3 (.*)/gm;
 
 function convertToCm3(volumeMm3: string): number | null {
@@ -21,11 +23,12 @@ function convertToCm3(volumeMm3: string): number | null {
 
 /** Reads "0.137m, 0.106m", the volumetric "772.1mm3, 0mm3", and Cura 15's "1.2m 3.6g". */
 function readFilamentUsed(comments: CommentIndex): SlotUsage[] {
-  const amounts = [...comments.get("Filament used").matchAll(AMOUNT_PATTERN)];
+  const amounts = [
+    ...comments.get("Filament used").slice(0, MAX_AMOUNTS_LENGTH).matchAll(AMOUNT_PATTERN),
+  ];
   const readAmounts = (unit: string, factor: number): (number | null)[] =>
     amounts
       .filter((amount) => amount[2] === unit)
-      .slice(0, MAX_SLOT_COUNT)
       .map(([, value = ""]) => scaleNumber(parseNumber(value), factor));
   return createUsage({
     grams: readAmounts("g", 1),
@@ -55,15 +58,13 @@ function readElapsedSeconds(comments: CommentIndex, text: string): number | null
   return parsePositiveNumber(comments.getAll("TIME_ELAPSED").at(-1) ?? "");
 }
 
-/** The profile at the end of the file is split over lines at arbitrary positions. */
-function readProfileSetting(text: string, key: string): string {
-  const profile = [...text.matchAll(SETTINGS_LINE_PATTERN)].map(([, part]) => part).join("");
+function readProfileSetting(profile: string, key: string): string {
   return new RegExp(`\\\\n${key} = ([^\\\\]*)`).exec(profile)?.[1] ?? "";
 }
 
-function readPrinterModel(comments: CommentIndex, text: string): string | null {
+function readPrinterModel(comments: CommentIndex, profile: string): string | null {
   const machineName = comments.get("TARGET_MACHINE.NAME");
-  const model = machineName || readProfileSetting(text, "definition").replaceAll("_", " ");
+  const model = machineName || readProfileSetting(profile, "definition").replaceAll("_", " ");
   return /^(unknown|custom|fdmprinter)$/i.test(model) ? null : parseLabel(model);
 }
 
@@ -71,12 +72,13 @@ function readPrinterModel(comments: CommentIndex, text: string): string | null {
 export const readCura: Dialect = (comments, text) => {
   const time = comments.get("PRINT.TIME", "TIME", "Print time");
   const usage = readUsage(comments);
-  // Placeholder headers state no length, or the same fixed volume as their time's digits.
-  const isPlaceholder =
-    time === PLACEHOLDER_TIME && usage.every((item) => item.volumeCm3 === 0.666);
-  const diameterMm = parsePositiveNumber(readProfileSetting(text, "material_diameter"));
+  const hasPlaceholderVolume =
+    PLACEHOLDER_VOLUMES.includes(time) && comments.get("MATERIAL") === time;
+  const isPlaceholder = hasPlaceholderVolume || (time === PLACEHOLDER_TIME && usage.length === 0);
+  const profile = [...text.matchAll(SETTINGS_LINE_PATTERN)].map(([, part]) => part).join("");
+  const diameterMm = parsePositiveNumber(readProfileSetting(profile, "material_diameter"));
   return {
-    printerModel: readPrinterModel(comments, text),
+    printerModel: readPrinterModel(comments, profile),
     printSeconds:
       (isPlaceholder ? null : parseDuration(time)) ?? readElapsedSeconds(comments, text),
     usage: isPlaceholder ? [] : usage,

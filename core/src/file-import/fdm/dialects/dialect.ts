@@ -9,13 +9,13 @@ export type Dialect = (comments: CommentIndex, text: string) => Partial<GcodeSum
 
 const MAX_EXTRUDER_COUNT = 16;
 
-/** Returns the value of a numbered key for each extruder. `createKey` receives a 0-based slot. */
+/** Returns each extruder's value. `createKey` spells the key of a 0-based slot, in one or more ways. */
 export function getExtruderValues(
   comments: CommentIndex,
-  createKey: (slot: number) => string,
+  createKey: (slot: number) => string | string[],
 ): string[] {
   const values = Array.from({ length: MAX_EXTRUDER_COUNT }, (_, slot) =>
-    comments.get(createKey(slot)),
+    comments.get(...[createKey(slot)].flat()),
   );
   while (values.at(-1) === "") values.pop();
   return values;

@@ -5,10 +5,13 @@ import { readCrealityPrint4 } from "./creality-print-4";
 import { readCura } from "./cura";
 import type { Dialect } from "./dialect";
 import { readFlashPrint } from "./flashprint";
+import { readFusion } from "./fusion";
+import { readIceSl } from "./icesl";
 import { readIdeaMaker } from "./ideamaker";
 import { readKiriMoto } from "./kiri-moto";
 import { readKisslicer } from "./kisslicer";
 import { readLuban } from "./luban";
+import { readMatterControl } from "./mattercontrol";
 import { readSimplify3d } from "./simplify3d";
 import { readSlic3rFamily } from "./slic3r-family";
 import { readSlic3rLegacy } from "./slic3r-legacy";
@@ -23,6 +26,9 @@ const DIALECTS: Dialect[] = [
   readKisslicer,
   readKiriMoto,
   readLuban,
+  readIceSl,
+  readMatterControl,
+  readFusion,
   readFlashPrint,
   readCrealityPrint4,
   readCura,

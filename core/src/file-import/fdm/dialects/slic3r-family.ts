@@ -13,9 +13,11 @@ import type { Dialect } from "./dialect";
 
 /** PrusaSlicer's model codes append variants to the product name: XL5IS, MK3SMMU2S. */
 const PRUSA_MODEL_PATTERN = /^(?:MK\d(?:\.\d)?S?|MINI|XL(?=\d|IS|$)|COREONEL?)/;
+const DEFAULT_PRESET_PREFIX = "- default";
 
 function readPrinterModel(comments: CommentIndex): string | null {
-  const [model] = parseLabelList(comments.get("printer_model"));
+  const [model] = parseLabelList(comments.get("printer_model", "printer_settings_id"));
+  if (model?.startsWith(DEFAULT_PRESET_PREFIX)) return null;
   const prusaModel = PRUSA_MODEL_PATTERN.exec(model ?? "")?.[0];
   if (!prusaModel) return model ?? null;
   return `Prusa ${prusaModel.replace("COREONE", "CORE One ")}`.trim();
@@ -38,7 +40,7 @@ function readColours(comments: CommentIndex): SlotValues<string> {
 /** A preset's name ends with the printer that it is for: "Bambu PLA Basic @BBL A1". */
 function readNames(comments: CommentIndex): SlotValues<string> {
   return parseLabelList(comments.get("filament_settings_id")).map((name) =>
-    name === "- default -" ? null : parseLabel(name?.split("@")[0] ?? ""),
+    name?.startsWith(DEFAULT_PRESET_PREFIX) ? null : parseLabel(name?.split("@")[0] ?? ""),
   );
 }
 

@@ -60,25 +60,28 @@ function weighPurge(
   return { towerGrams: Math.max(0, remainderGrams), flushGrams };
 }
 
+/** Purge that the slicer left out of the slots' grams counts for the plate but for no slot. */
 function splitPurge(plate: SlicedPlate, plan: ScanPlan, tally: ExtrusionTally): SlicedPlate {
-  const unassignedTowerGrams = calculateUnassignedGrams(plate);
-  let unstatedFlushGrams = 0;
-  const filaments = plate.filaments.map((filament) => {
-    const { towerGrams, flushGrams } = weighPurge(filament, tally.slots[filament.slot]!, plan);
-    if (!plan.isFlushInSlotGrams) unstatedFlushGrams += flushGrams;
-    const purgeGrams =
-      (unassignedTowerGrams > 0 ? 0 : towerGrams) + (plan.isFlushInSlotGrams ? flushGrams : 0);
-    return { ...filament, purgeGrams: roundGrams(Math.min(purgeGrams, getSlotGrams(filament))) };
+  const purges = plate.filaments.map((filament) =>
+    weighPurge(filament, tally.slots[filament.slot]!, plan),
+  );
+  const unassignedGrams = calculateUnassignedGrams(plate);
+  const towerGrams = sumValues(purges.map((purge) => purge.towerGrams));
+  const assignedTowerShare = towerGrams > unassignedGrams ? 1 - unassignedGrams / towerGrams : 0;
+  const flushGrams = sumValues(purges.map((purge) => purge.flushGrams));
+  const unstatedGrams = plan.isFlushInSlotGrams ? 0 : flushGrams;
+
+  const filaments = plate.filaments.map((filament, index) => {
+    const purge = purges[index]!;
+    const grams =
+      purge.towerGrams * assignedTowerShare + (plan.isFlushInSlotGrams ? purge.flushGrams : 0);
+    return { ...filament, purgeGrams: Math.min(roundGrams(grams), getSlotGrams(filament)) };
   });
   const slotPurgeGrams = sumValues(filaments.map((filament) => filament.purgeGrams));
-  const totalGrams = plate.totalGrams && roundGrams(plate.totalGrams + unstatedFlushGrams);
-  const purgeGrams = roundGrams(slotPurgeGrams + unassignedTowerGrams + unstatedFlushGrams);
-  return {
-    ...plate,
-    filaments,
-    totalGrams,
-    purgeGrams: Math.min(purgeGrams, totalGrams ?? Infinity),
-  };
+  const purgeGrams = roundGrams(slotPurgeGrams + unassignedGrams + unstatedGrams);
+  if (plate.totalGrams === null) return { ...plate, filaments, purgeGrams };
+  const totalGrams = roundGrams(plate.totalGrams + unstatedGrams);
+  return { ...plate, filaments, totalGrams, purgeGrams: Math.min(purgeGrams, totalGrams) };
 }
 
 /** Returns `statedPlate` with the purge, the changes and the firmware flush that a scan found. */

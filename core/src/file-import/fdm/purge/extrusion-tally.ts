@@ -51,6 +51,7 @@ export class ExtrusionTally {
 
   /** The first part of a flush is the previous filament, which still fills the nozzle. */
   addFlush(amount: number): void {
+    if (!(amount > 0)) return;
     let volumeMm3 = amount * this.activeExtrusion.unitVolumeMm3;
     if (this.residue !== null) {
       const residueMm3 = Math.min(volumeMm3, this.residue.volumeMm3);

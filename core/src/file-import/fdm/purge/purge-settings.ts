@@ -4,6 +4,8 @@ import { parseNumberList, parseSlotNumbers } from "../summary/parse-values";
 export interface PurgeSettings {
   /** E values are mm³ instead of mm. */
   isVolumetric: boolean;
+  /** The filament change script flushes between markers. */
+  hasFlushMoves: boolean;
   /** The tower's moves include loading and unloading, so their sum overstates its weight. */
   hasLoadMovesInTower: boolean;
   /** The printer flushes by itself, so that the G-code holds no flush moves. */
@@ -31,13 +33,16 @@ export function readPurgeSettings(
   nozzleNumbers: string = comments.get("filament_map"),
 ): PurgeSettings {
   const isEnabled = (key: string): boolean => comments.get(key) === "1";
-  const hasFlushMoves = comments.get("change_filament_gcode").includes("FLUSH_START");
+  const hasFlushMoves = comments
+    .get("change_filament_gcode", "toolchange_gcode")
+    .includes("FLUSH_START");
   const lacksFlushMoves = isEnabled("single_extruder_multi_material") && !hasFlushMoves;
   const purgesInTower =
     isEnabled("wipe_tower") ||
     (isEnabled("enable_prime_tower") && isEnabled("purge_in_prime_tower"));
   return {
     isVolumetric: isEnabled("use_volumetric_e"),
+    hasFlushMoves,
     hasLoadMovesInTower: lacksFlushMoves && purgesInTower,
     hasFirmwareFlush: lacksFlushMoves && comments.get("purge_in_prime_tower") === "0",
     nozzleBySlot: parseSlotNumbers(nozzleNumbers).map((nozzleNumber) => (nozzleNumber || 1) - 1),

@@ -28,19 +28,25 @@ export interface PlateOrigin {
   nozzleNumbers?: string;
 }
 
-function canScanAddValues(plate: SlicedPlate, summary: GcodeSummary): boolean {
+function canScanAddValues(
+  plate: SlicedPlate,
+  summary: GcodeSummary,
+  settings: PurgeSettings,
+): boolean {
   if (summary.missingUsage !== null) return true;
-  if (plate.filaments.length < 2 || summary.purgeGrams !== null) return false;
+  if (plate.filaments.length < 2) return false;
+  // PrusaSlicer's stated purge is the wipe tower alone.
+  if (summary.purgeGrams !== null) return settings.hasFlushMoves;
   return plate.filaments.every(({ grams, densityGcm3 }) => grams !== null || densityGcm3 !== null);
 }
 
 /** Adds a first firmware flush estimate, and a scan plan if the toolpath can tell more. */
 export function planScan(plate: SlicedPlate, origin: PlateOrigin): SlicedPlate {
   const { summary, comments, location, isFlushInSlotGrams = true } = origin;
-  if (!canScanAddValues(plate, summary)) return plate;
   const usedSlotCounts = plate.filaments.map(({ slot }) => slot + 1);
   const slotCount = Math.max(1, countProjectSlots(summary), ...usedSlotCounts);
   const settings = readPurgeSettings(comments, slotCount, origin.nozzleNumbers);
+  if (!canScanAddValues(plate, summary, settings)) return plate;
   return {
     ...plate,
     firmwarePurgeGrams: estimateMeanFirmwareFlush(plate, settings),

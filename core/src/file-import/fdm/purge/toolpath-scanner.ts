@@ -77,17 +77,27 @@ export class ToolpathScanner {
     const marker = findMarkerAt(this.bytes, start);
     if (marker === null) return;
     const valueStart = start + marker.prefix.length;
-    if (marker.kind === "layer") this.tally.hasReachedFirstLayer = true;
-    else if (marker.kind === "towerRole") this.isInTower = true;
-    else if (marker.kind === "otherRole") this.isInTower = false;
-    else if (marker.kind === "flushStart") this.isInFlush = true;
-    else if (marker.kind === "flushEnd") this.isInFlush = false;
-    else if (marker.kind === "virtualMove" && this.isInFlush) {
-      this.addFlush(this.readExtrusionValue(valueStart, end));
-    } else if (marker.kind === "externalPurge")
-      this.addFlush(parseNumberAt(this.bytes, valueStart));
-    else if (marker.kind === "manualChange") {
-      this.tally.selectSlot(parseNumberAt(this.bytes, valueStart));
+    switch (marker.kind) {
+      case "layer":
+        this.tally.hasReachedFirstLayer = true;
+        // An edited change script may lack its end marker.
+        this.isInFlush = false;
+        return;
+      case "towerRole":
+      case "otherRole":
+        this.isInTower = marker.kind === "towerRole";
+        return;
+      case "flushStart":
+      case "flushEnd":
+        this.isInFlush = marker.kind === "flushStart";
+        return;
+      case "virtualMove":
+        if (this.isInFlush) this.tally.addFlush(this.readExtrusionValue(valueStart, end));
+        return;
+      case "externalPurge":
+        return this.tally.addFlush(parseNumberAt(this.bytes, valueStart));
+      case "manualChange":
+        return this.tally.selectSlot(parseNumberAt(this.bytes, valueStart));
     }
   }
 
@@ -116,15 +126,11 @@ export class ToolpathScanner {
       this.position = position;
     }
     if (!(amount > 0)) return;
+    if (this.isInFlush) return this.tally.addFlush(amount);
+    if (!this.hasPlanarMotion(start, end)) return;
     const { activeExtrusion, hasReachedFirstLayer } = this.tally;
-    if (!this.hasPlanarMotion(start, end)) {
-      if (this.isInFlush) this.addFlush(amount);
-    } else if (this.isInTower) activeExtrusion.tower += amount;
+    if (this.isInTower) activeExtrusion.tower += amount;
     else if (hasReachedFirstLayer) activeExtrusion.object += amount;
     else activeExtrusion.start += amount;
-  }
-
-  private addFlush(amount: number): void {
-    if (amount > 0) this.tally.addFlush(amount);
   }
 }

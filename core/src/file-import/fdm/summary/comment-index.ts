@@ -1,8 +1,13 @@
+import type { WorkScheduler } from "../../work-scheduler";
+
 /** A key ends at the first separator. Simplify3D separates with a comma. */
-const KEY_VALUE_PATTERN = /^[; \t-]*([^=:,;]{1,64})([=:,])/;
+const KEY_VALUE_PATTERN = /^[; \t-]{0,32}([^=:,;]{1,64})([=:,])/;
 /** Some slicers omit the line break after a number, so that the next key follows on its line. */
 const JOINED_VALUE_PATTERN = /^[\d .,dhms]{1,512}(?=; )/;
-const COMMENT_LINE_PATTERN = /^[ \t]*;.*/gm;
+const MAX_KEYS_PER_LINE = 8;
+const BLOCK_LENGTH = 16 * 1024;
+
+const LINE_PATTERNS = { gcode: /^[ \t]*;.*/gm, ini: /.+/g };
 
 /** The `key = value` and `key: value` pairs of a file's comments or metadata. */
 export class CommentIndex {
@@ -16,8 +21,16 @@ export class CommentIndex {
     else valuesByKey.set(key, [value]);
   }
 
-  addGcodeComments(text: string): void {
-    for (const line of text.match(COMMENT_LINE_PATTERN) ?? []) this.addCommentLine(line);
+  /** Adds the pairs in the comments of G-code, or in every line of INI text. */
+  async addText(text: string, syntax: "gcode" | "ini", scheduler: WorkScheduler): Promise<void> {
+    for (let start = 0; start < text.length;) {
+      const end = text.indexOf("\n", start + BLOCK_LENGTH) + 1 || text.length;
+      for (const line of text.slice(start, end).match(LINE_PATTERNS[syntax]) ?? []) {
+        this.addLine(line);
+      }
+      start = end;
+      await scheduler.yieldIfDue(0);
+    }
   }
 
   /** In file order. `key = value` hides `key: value`, which some slicers use for a total. */
@@ -30,9 +43,9 @@ export class CommentIndex {
     return keys.flatMap((key) => this.getAll(key)).find((value) => value !== "") ?? "";
   }
 
-  private addCommentLine(line: string): void {
+  private addLine(line: string): void {
     let remainder = line;
-    while (remainder !== "") {
+    for (let keyCount = 0; keyCount < MAX_KEYS_PER_LINE; keyCount += 1) {
       const match = KEY_VALUE_PATTERN.exec(remainder);
       if (!match) return;
       const [prefix, key = "", separator] = match;

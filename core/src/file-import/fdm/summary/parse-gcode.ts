@@ -8,7 +8,6 @@ import type { GcodeSummary } from "./gcode-summary";
 import { findSlicerName } from "./slicer-name";
 import { decodeWindows, type GcodeWindow } from "./summary-text";
 
-const INDEX_BLOCK_LENGTH = 32 * 1024;
 /** These versions count the tower in a slot's grams, but not the flush. */
 const UNSTATED_FLUSH_SLICER_PATTERN = /^OrcaSlicer (1\.|2\.[01]\b)/;
 
@@ -26,12 +25,7 @@ export async function parseGcode(
 ): Promise<ParsedGcode> {
   const text = await decodeWindows(windows, scheduler);
   const comments = new CommentIndex();
-  for (let start = 0; start < text.length;) {
-    const end = text.indexOf("\n", start + INDEX_BLOCK_LENGTH) + 1 || text.length;
-    comments.addGcodeComments(text.slice(start, end));
-    start = end;
-    await scheduler.yieldIfDue(0);
-  }
+  await comments.addText(text, "gcode", scheduler);
   const summary = readDialects(comments, text);
   await scheduler.yieldIfDue(0);
   return { text, comments, summary, slicer: findSlicerName(text) };

@@ -2,6 +2,8 @@
 export const MAX_SLOT_COUNT = 256;
 
 const MAX_QUANTITY = 1e10;
+/** In characters. It admits the flush matrix of 32 slots on 4 nozzles. */
+const MAX_LIST_LENGTH = 20_000;
 const MAX_LABEL_LENGTH = 120;
 const LEADING_NUMBER_PATTERN = /^\s*(\d+(?:[.,]\d*)?|\.\d+)(e[+-]?\d+)?/i;
 const DURATION_PART_PATTERN = /(\d+(?:[.,]\d+)?)\s*([dhms])[a-z]*/gi;
@@ -51,15 +53,18 @@ export function parseColour(text: string | null): string | null {
 /** Reads a semicolon list, whose items may be quoted or empty. */
 export function parseLabelList(text: string): (string | null)[] {
   if (text === "") return [];
-  const items = [...` ${text}`.matchAll(LIST_ITEM_PATTERN)].slice(0, MAX_SLOT_COUNT);
+  // The space keeps an empty first item from matching zero characters, which would skip the second.
+  const paddedText = ` ${text.slice(0, MAX_LIST_LENGTH)}`;
+  const items = [...paddedText.matchAll(LIST_ITEM_PATTERN)].slice(0, MAX_SLOT_COUNT);
   return items.map(([, quoted, plain = ""]) =>
     parseLabel(quoted?.replace(/\\(.)/g, "$1") ?? plain),
   );
 }
 
-/** Reads a list of any length that commas, semicolons or pipes separate. */
+/** Reads a list that commas, semicolons or pipes separate. */
 export function parseNumberList(text: string): (number | null)[] {
-  return text === "" ? [] : text.replaceAll('"', "").split(/[,;|]/).map(parseNumber);
+  if (text === "") return [];
+  return text.replaceAll('"', "").slice(0, MAX_LIST_LENGTH).split(/[,;|]/).map(parseNumber);
 }
 
 /**

@@ -1,17 +1,12 @@
-const GENERATOR_PATTERNS = [
-  /^; ?((?:Bambu|QIDI)Studio \d.*)/m,
-  /^;(Creality Print) GCode Generated/m,
-  /^;Sliced by (.+)/m,
-  /^; (KISSlicer) -/m,
-  /^;GENERATOR\.NAME:(.+)/m,
-  /^; ?(?:G-Code )?[Gg]enerated (?:by|with) (.+)/m,
-];
+const GENERATOR_PATTERN =
+  /^; ?(?:(?:Sliced|(?:G-Code )?[Gg]enerated) (?:by|with) |(?=\w+Studio \d|KISSlicer|Creality Print))(.+)/m;
 
-const PRODUCT_NAMES: [RegExp, string][] = [
+const NAME_REPLACEMENTS: [RegExp, string][] = [
   [/^Cura_SteamEngine/, "Cura"],
   [/^ffslicer/, "FlashPrint"],
-  [/^(Bambu|QIDI)Studio/, "$1 Studio"],
-  [/\(R\) Version/, ""],
+  [/^(KISSlicer|Creality Print(?= GCode)).*/, "$1"],
+  [/^(\w+)Studio/, "$1 Studio"],
+  [/\(R\) Version|[<>]/g, ""],
   [/_/g, " "],
 ];
 
@@ -19,7 +14,7 @@ const MAX_GENERATOR_LENGTH = 80;
 
 /** Shortens "PrusaSlicer 2.7.4+win64 on 2024-05-05" to "PrusaSlicer 2.7.4". */
 export function formatSlicerName(generator: string): string | null {
-  const text = PRODUCT_NAMES.reduce(
+  const text = NAME_REPLACEMENTS.reduce(
     (name, [pattern, replacement]) => name.replace(pattern, replacement),
     generator.slice(0, MAX_GENERATOR_LENGTH),
   );
@@ -28,10 +23,7 @@ export function formatSlicerName(generator: string): string | null {
   return `${name} ${version.split(".").map(Number).join(".")}`;
 }
 
+/** The first generator line counts: OrcaSlicer 1.5 adds a second one that names SuperSlicer. */
 export function findSlicerName(text: string): string | null {
-  for (const pattern of GENERATOR_PATTERNS) {
-    const generator = pattern.exec(text)?.[1];
-    if (generator !== undefined) return formatSlicerName(generator);
-  }
-  return null;
+  return formatSlicerName(GENERATOR_PATTERN.exec(text)?.[1] ?? "");
 }

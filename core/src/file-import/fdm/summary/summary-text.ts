@@ -14,7 +14,10 @@ const DECODE_BYTES = 64 * KIB;
 const GAP_COMMENT = "; ...";
 
 const MOVE_PATTERN = /^[ \t]*G0?[0-3] /m;
-const LAYER_MARKER_PATTERN = /^; ?(LAYER_CHANGE|CHANGE_LAYER|LAYER:|layer \d)/m;
+/** The last character of a number, list or duration that may have been cut. */
+const OPEN_VALUE_END_PATTERN = /[\d., dhm]/;
+/** A shorter text is a hand-written file, which often has no final line break. */
+const MIN_SLICER_OUTPUT_LENGTH = 4 * KIB;
 
 /** A byte range of a G-code file. */
 export interface GcodeWindow {
@@ -101,6 +104,8 @@ export async function decodeWindows(
     else text = dropLastLine(text) + GAP_COMMENT + windowText.replace(/^[^\n]*/, "");
     decodedOffset = offset + bytes.length;
   }
-  // Slicers end every line, so an open line after a toolpath is a truncated, wrong value.
-  return LAYER_MARKER_PATTERN.test(text) ? dropLastLine(text) : text;
+  // Slicers end every line, so a value without a line break is truncated: "12" from "123.4".
+  const isTruncated =
+    text.length >= MIN_SLICER_OUTPUT_LENGTH && OPEN_VALUE_END_PATTERN.test(text.slice(-1));
+  return isTruncated ? dropLastLine(text) : text;
 }

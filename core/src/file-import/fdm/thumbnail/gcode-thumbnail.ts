@@ -6,7 +6,7 @@ import { concatenateBytes } from "../concatenate-bytes";
 import { selectThumbnail, type ThumbnailCandidate } from "./select-thumbnail";
 
 const BLOCK_DELIMITER_PATTERN =
-  /^; ?(thumbnail(?:_[A-Z]+)?|png|jpg) (?:begin (\d+)[x* ].*|end\b)/gm;
+  /^; ?((?:QOI )?thumbnail(?:_[A-Z]+)?|png|jpg) (?:begin (\d+)[x* ].*|end\b)/gm;
 /** Snapmaker Luban writes one data URL. */
 const DATA_URL_PATTERN = /^;[Tt]humbnail: ?data:image\/\w+;base64,(.*)/m;
 const NON_BASE64_PATTERN = /[^A-Za-z0-9+/]/;
@@ -32,12 +32,12 @@ export function findGcodeThumbnail(
 ): Promise<Thumbnail | null> {
   const delimiters = [...text.matchAll(BLOCK_DELIMITER_PATTERN)];
   const candidates = delimiters.flatMap((begin, index): ThumbnailCandidate[] => {
-    const [line, tag, width] = begin;
+    const [line, tag = "", width] = begin;
     const end = delimiters[index + 1];
     if (width === undefined || end === undefined || end[2] !== undefined) return [];
     const readBytes = (): Promise<Uint8Array | null> =>
       decodeBase64(text.slice(begin.index + line.length, end.index), scheduler);
-    return [{ width: Number(width), isQoi: tag === "thumbnail_QOI", readBytes }];
+    return [{ width: Number(width), isQoi: tag.includes("QOI"), readBytes }];
   });
   const base64 = DATA_URL_PATTERN.exec(text)?.[1];
   if (base64 !== undefined) {
