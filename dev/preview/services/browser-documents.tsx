@@ -1,4 +1,6 @@
-import type { ReactElement } from "react";
+import { A4_PAGE, PAGE_MARGINS } from "@layerworth/core/documents/print-document";
+import { type ReactElement, type SyntheticEvent, useState } from "react";
+import { ScrollView, View } from "react-native";
 
 import type { PdfViewerProps, PrintService, ShareService } from "@/services/document-services";
 
@@ -20,6 +22,43 @@ export const shareService: ShareService = {
   },
 };
 
+const PIXELS_PER_POINT = 96 / 72;
+const PAGE_WIDTH = A4_PAGE.width * PIXELS_PER_POINT;
+const PAGE_HEIGHT = A4_PAGE.height * PIXELS_PER_POINT;
+
+/** Shows the HTML as one long sheet of A4 width, scaled to fit as the phone's viewer does. */
 export function PdfViewer({ uri }: PdfViewerProps): ReactElement {
-  return <iframe title="PDF" src={uri} style={{ flex: 1, border: 0, background: "white" }} />;
+  const [viewWidth, setViewWidth] = useState(0);
+  const [height, setHeight] = useState(PAGE_HEIGHT);
+  const scale = viewWidth / PAGE_WIDTH;
+
+  function applyPageMargins({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void {
+    const body = currentTarget.contentDocument!.body;
+    body.style.padding = `${PAGE_MARGINS.top}pt 0 ${PAGE_MARGINS.bottom}pt`;
+    setHeight(Math.max(PAGE_HEIGHT, body.offsetHeight));
+  }
+
+  return (
+    <ScrollView
+      style={{ flex: 1 }}
+      onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+    >
+      <View style={{ height: height * scale, overflow: "hidden" }}>
+        <iframe
+          title="PDF"
+          src={uri}
+          onLoad={applyPageMargins}
+          style={{
+            flex: "none",
+            width: PAGE_WIDTH,
+            height,
+            border: 0,
+            background: "white",
+            transform: `scale(${scale})`,
+            transformOrigin: "0 0",
+          }}
+        />
+      </View>
+    </ScrollView>
+  );
 }

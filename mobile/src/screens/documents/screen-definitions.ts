@@ -1,3 +1,11 @@
 import type { ScreenDefinition } from "@/navigation/routes";
 
-export const DOCUMENT_SCREENS: ScreenDefinition[] = [];
+import { BusinessProfileScreen } from "./business-profile-screen";
+import { JobSheetScreen } from "./job-sheet-screen";
+import { QuotePreviewScreen } from "./quote-preview-screen";
+
+export const DOCUMENT_SCREENS: ScreenDefinition[] = [
+  { name: "QuotePreview", component: QuotePreviewScreen },
+  { name: "JobSheet", component: JobSheetScreen },
+  { name: "BusinessProfile", component: BusinessProfileScreen, isModal: true },
+];
