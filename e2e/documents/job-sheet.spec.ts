@@ -51,6 +51,14 @@ test("keeps the longest texts and numbers inside the page", async ({ printPdf })
   expect(pages.map((page) => page.clippedText).join("")).toBe("");
 });
 
+test("keeps the sign-off on the page of the last job", async ({ printPdf }) => {
+  const order = buildSampleOrder({ jobs: buildNumberedJobs(3) });
+
+  const { pages } = await printPdf(buildJobSheet(order, locale));
+
+  expect(pages.at(-1)?.text).toMatch(/Bracket type 3\..*CHECKED BY/);
+});
+
 test("keeps non-Latin and right-to-left scripts inside the page", async ({ printPdf }) => {
   const { pages } = await printPdf(buildJobSheet(MULTISCRIPT_ORDER, locale));
 

@@ -47,6 +47,15 @@ function renderSummary({ jobs }: Order, { t, formatter }: DocumentLocale): SafeH
   </dl>`;
 }
 
+function renderSignOff({ t }: DocumentLocale): SafeHtml {
+  return html`<footer class="sign-off label">
+    <p>${t("documents.jobSheet.printedBy")}</p>
+    <p>${t("documents.jobSheet.checkedBy")}</p>
+    <p>${t("documents.jobSheet.finishedOn")}</p>
+  </footer>`;
+}
+
+/** The sign-off shares a block with the last job, so that it is not left alone on a page. */
 function renderJobs({ jobs, title, number }: Order, locale: DocumentLocale): SafeHtml[] {
   const hasSeveralJobs = jobs.length > 1;
   return jobs.map((job, index) => {
@@ -56,11 +65,13 @@ function renderJobs({ jobs, title, number }: Order, locale: DocumentLocale): Saf
     const reference = hasSeveralJobs
       ? `#${formatOrderNumber(number)} · ${index + 1}/${jobs.length}`
       : null;
-    return renderJobSection(
+    const section = renderJobSection(
       job,
       { name: hasText(job.name) ? job.name : defaultName, reference },
       locale,
     );
+    const isLastJob = index === jobs.length - 1;
+    return html`<div class="job-block">${section} ${isLastJob && renderSignOff(locale)}</div>`;
   });
 }
 
@@ -78,11 +89,6 @@ export function buildJobSheet(order: Order, locale: DocumentLocale): PrintDocume
       </section>`
     }
     <div>${renderJobs(order, locale)}</div>
-    <footer class="sign-off label">
-      <p>${t("documents.jobSheet.printedBy")}</p>
-      <p>${t("documents.jobSheet.checkedBy")}</p>
-      <p>${t("documents.jobSheet.finishedOn")}</p>
-    </footer>
   </main>`;
 
   return {

@@ -20,13 +20,9 @@ export const JOB_SHEET_STYLESHEET = `${BASE_STYLESHEET}
 .job-sheet .summary { margin-top: 20px; border-radius: 6px; background: var(--tint); }
 .job-sheet .summary .fact { flex: 1 0 auto; }
 
-.job-sheet .job {
-  margin-top: 20px;
-  border: 1px solid var(--outline);
-  border-radius: 6px;
-  break-inside: avoid;
-}
-.job-sheet .job:first-child { break-inside: auto; }
+.job-sheet .job-block { margin-top: 20px; break-inside: avoid; }
+.job-sheet .job-block:first-child { break-inside: auto; }
+.job-sheet .job { border: 1px solid var(--outline); border-radius: 6px; }
 .job-sheet .job > * { break-inside: avoid; }
 .job-sheet .job-header {
   display: flex;

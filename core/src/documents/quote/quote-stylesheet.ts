@@ -74,10 +74,10 @@ const LAYOUT_RULES = `
 .quote .payment-body { display: flex; align-items: center; gap: 16px; margin-top: 12px; }
 .quote .qr { flex: none; width: 120px; height: 120px; }
 .quote .qr svg { display: block; }
-.quote .link { margin-top: 6px; font-size: 12px; }
+.quote .link { margin-top: 6px; font-size: 12px; word-break: break-all; }
 .quote .link a { color: var(--accent); }
 .quote .long-link .qr { width: 156px; height: 156px; }
-.quote .long-link .link { font-size: 9px; word-break: break-all; }
+.quote .long-link .link { font-size: 9px; }
 
 .quote .warranty { padding-top: 28px; font-size: 12px; line-height: 1.55; }
 .quote .warranty .label { margin-bottom: 4px; break-after: avoid; }
