@@ -1,12 +1,15 @@
 import type { RecordStore } from "@layerworth/core/storage/record-store";
+import { SyncEngine } from "@layerworth/core/sync/sync-engine";
 
 import type { Services } from "@/services/services";
 
-export type SyncStores = object;
+export interface SyncStores {
+  syncEngine: SyncEngine;
+}
 
 export async function openSyncStores(
-  _services: Services,
-  _store: RecordStore,
+  services: Services,
+  recordStore: RecordStore,
 ): Promise<SyncStores> {
-  return {};
+  return { syncEngine: await SyncEngine.open({ ...services, recordStore }) };
 }

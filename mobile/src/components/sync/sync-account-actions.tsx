@@ -1,0 +1,3 @@
+export function SyncAccountActions(): null {
+  return null;
+}
