@@ -15,8 +15,10 @@ MAX_DECIMALS = 4
 # PostgreSQL stores neither NUL nor a surrogate. JSON parsing has already joined valid pairs.
 UNSTORABLE_CHARACTER = re.compile("[\0\ud800-\udfff]")
 
+AnyField = serializers.Field[Any, Any, Any, Any]
 
-class StrictField(serializers.Field[Any, Any, Any, Any]):
+
+class StrictField(AnyField):
     def get_schema(self) -> dict[str, Any]:
         """Returns the field's OpenAPI schema."""
         raise NotImplementedError
@@ -137,7 +139,7 @@ class HashField(PatternField):
 class ListField(StrictField):
     def __init__(
         self,
-        child: serializers.Field[Any, Any, Any, Any],
+        child: AnyField,
         min_length: int = 0,
         max_length: int | None = None,
         **kwargs: Any,

@@ -5,10 +5,12 @@ from django.utils import timezone
 
 from accounts.models import HEX_DIGEST_LENGTH, Account
 
+LOGO_DIRECTORY = "logos"
+
 
 class Logo(models.Model):
     account = models.OneToOneField(Account, on_delete=models.CASCADE)
-    file = models.FileField(upload_to="logos")
+    file = models.FileField(upload_to=LOGO_DIRECTORY)
     content_type = models.CharField(max_length=20)
     sha256 = models.CharField(max_length=HEX_DIGEST_LENGTH)
     uploaded_at = models.DateTimeField(default=timezone.now)

@@ -4,6 +4,8 @@ Numbers are doubles, like the app's. The server calculates nothing with them, an
 to every device exactly as it was sent.
 """
 
+from typing import ClassVar
+
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Cast, Length
@@ -56,7 +58,7 @@ class SyncedRecord(models.Model):
 
     class Meta:
         abstract = True
-        constraints: list[models.BaseConstraint] = [
+        constraints: ClassVar[list[models.BaseConstraint]] = [
             models.UniqueConstraint(name="%(class)s_cursor", fields=["account", "changed_at"])
         ]
 

@@ -14,6 +14,13 @@ class RecordSerializer(ApiSerializer):
     updated_by = IdField(help_text="The device that made this version.")
     deleted = BooleanField()
 
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        """Reads a row of `QuerySet.values()` directly, as DRF's attribute lookup is slow."""
+        return {
+            json_name: None if (value := instance[name]) is None else field.to_representation(value)
+            for json_name, name, field in self.field_list
+        }
+
 
 class DocumentSerializer(ApiSerializer):
     """For a value in a JSON column. It is stored with its JSON names and returned as it is."""
@@ -22,7 +29,7 @@ class DocumentSerializer(ApiSerializer):
         values = super().run_validation(data)
         if values is None:
             return None
-        return {json_name: values[field.source] for json_name, field in self.fields.items()}
+        return {json_name: values[python_name] for json_name, python_name, _ in self.field_list}
 
     def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
         return instance
