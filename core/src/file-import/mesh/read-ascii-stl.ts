@@ -9,7 +9,7 @@ import { COORDINATES_PER_TRIANGLE, TriangleAccumulator } from "./triangle-accumu
 
 const VERTEX = String.raw`vertex\s+(\S{1,64})\s+(\S{1,64})\s+(\S{1,64})`;
 /** The name is free text up to the end of the line, or up to the first facet of a one-line file. */
-const SOLID_AND_NAME = String.raw`(end)?solid[^\r\n]{0,1024}?(?=[\r\n]|facet\s+normal|$)`;
+const SOLID_AND_NAME = String.raw`(end)?solid(?:(?!facet\s+normal)[^\r\n]){0,256}`;
 const STATEMENT = new RegExp(`${VERTEX}|${SOLID_AND_NAME}`, "gi");
 /** A statement this close to the end of a chunk may continue in the next one. */
 const CHUNK_OVERLAP = 512;

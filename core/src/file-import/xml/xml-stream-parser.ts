@@ -13,7 +13,7 @@ export interface XmlHandler {
 }
 
 // These two bound the parser's buffer and its stack of open elements.
-const MAX_CHARACTERS_BETWEEN_TAGS = 16 * 1024 ** 2;
+const MAX_CHARACTERS_BETWEEN_TAGS = 4 * 1024 ** 2;
 const MAX_ELEMENT_DEPTH = 256;
 
 function decodeAttributes(attributes: Record<string, string>): XmlAttributes {

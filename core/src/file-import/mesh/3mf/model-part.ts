@@ -82,7 +82,7 @@ class ModelPartHandler implements XmlHandler {
   }
 
   private openObject(attributes: XmlAttributes): void {
-    this.budget.countNode();
+    this.budget.countNodes(1);
     this.object = {
       isSolid: !NON_SOLID_OBJECT_TYPES.includes(attributes.type ?? "model"),
       vertices: new TripleList(Float32Array),
@@ -106,7 +106,7 @@ class ModelPartHandler implements XmlHandler {
       const { x, y, z } = attributes;
       object.vertices.push(parseCoordinate(x), parseCoordinate(y), parseCoordinate(z));
     } else if (name === "component") {
-      this.budget.countNode();
+      this.budget.countNodes(1);
       object.components.push(parseReference(attributes));
     } else if (name === "metadata") {
       this.isInModifierSetting = CURA_MODIFIER_SETTING.test(attributes.name ?? "");
@@ -114,7 +114,7 @@ class ModelPartHandler implements XmlHandler {
   }
 
   private addBuildItem(attributes: XmlAttributes): void {
-    this.budget.countNode();
+    this.budget.countNodes(1);
     // Slicers keep an object that the user switched off, and mark its item.
     if (attributes.printable !== "0") this.part.buildItems.push(parseReference(attributes));
   }

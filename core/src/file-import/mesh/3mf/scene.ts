@@ -81,7 +81,6 @@ class SceneReader {
   }
 
   private async addReference(reference: ObjectReference, parent: ParentNode): Promise<void> {
-    this.budget.countNode();
     assertWithinLimit("componentDepth", parent.ancestors.length);
     await this.scheduler.yieldIfDue(this.archive.progressFraction);
 
@@ -98,10 +97,10 @@ class SceneReader {
     const transform = composeTransforms(reference.transform, parent.transform);
     const slicerParts =
       (entry === this.rootEntry && this.slicerPartsByObjectId.get(objectId)) || [];
+    this.budget.countNodes(1 + slicerParts.length + object.components.length);
     for (const { start, end } of listPrintedRanges(object.triangles.count, slicerParts)) {
       const endIndex = Math.min(end, object.triangles.count);
       if (start >= endIndex) continue;
-      this.budget.countNode();
       const meshKey = `${objectKey} ${start} ${endIndex}`;
       this.instances.push({ meshKey, object, startIndex: start, endIndex, transform });
     }

@@ -38,11 +38,11 @@ export async function readSlicerParts(
   const handler: XmlHandler = {
     onOpenTag(name, attributes) {
       if (name === "object") {
-        budget.countNode();
+        budget.countNodes(1);
         objectParts = [];
         partsByObjectId.set(attributes.id ?? "", objectParts);
       } else if (name === "part" || name === "volume") {
-        budget.countNode();
+        budget.countNodes(1);
         objectParts.push(parsePart(attributes));
       } else if (name === "metadata" && marksUnprintedPart(attributes)) {
         const part = objectParts.at(-1);
