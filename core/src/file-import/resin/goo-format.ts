@@ -31,7 +31,8 @@ async function readGoo(source: ByteSource): Promise<ResinValues> {
     volumeCm3: (await fields.readFloat32(OFFSETS.volumeMm3)) / 1000,
     grams: await fields.readFloat32(OFFSETS.grams),
     printerModel: await readName(source, OFFSETS.printerName, NAME_BYTES),
-    slicer: `${slicerName} ${slicerVersion}`,
+    // Chitubox repeats its version in the name.
+    slicer: slicerName.includes(slicerVersion) ? slicerName : `${slicerName} ${slicerVersion}`,
   };
 }
 

@@ -40,8 +40,8 @@ it.each([
   });
 });
 
-it("reads the slicer of a GOO file", async () => {
-  expect((await readBytes(buildGoo()))?.slicer).toBe("CHITUBOX 2.1");
+it.each(["CHITUBOX", "CHITUBOX 2.1"])("gives the GOO slicer %s one version", async (slicerName) => {
+  expect((await readBytes(buildGoo({ slicerName })))?.slicer).toBe("CHITUBOX 2.1");
 });
 
 it("gives only the volume of a Photon S file", async () => {
