@@ -61,6 +61,18 @@ export function findPlausibleRole(
     : null;
 }
 
+/**
+ * True when the weights with two readings must be thousands of grams: "1,200" would be a remnant of
+ * 1.2 g, weighed to the milligram, and no other weight in the column is that small.
+ */
+export function areThousandsOfGrams(cells: readonly NumberCell[]): boolean {
+  return cells.every((cell) => {
+    const weight = Math.min(cell.withDecimalPoint, cell.withDecimalComma) * (cell.factor ?? 1);
+    const isSmall = weight > 0 && weight <= MAX_AMBIGUOUS_WEIGHT;
+    return isSmall === hasTwoReadings(cell);
+  });
+}
+
 export function createSeparatorChoices(cell: NumberCell, factor: number): QuestionChoice[] {
   return (["grouping", "decimal"] as const).map((separatorRole) => ({
     answer: { separatorRole },

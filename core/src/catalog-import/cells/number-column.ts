@@ -1,17 +1,8 @@
 import { roundQuantity } from "../../money/decimal";
 import type { ColumnMapping } from "../mapping/column-mapping";
 import type { Table } from "../mapping/table";
-import {
-  type ColumnQuestion,
-  createSeparatorChoices,
-  createUnitChoices,
-  findAmbiguousWeight,
-  findDecimalSeparator,
-  findPlausibleRole,
-  getReading,
-  hasTwoReadings,
-  type QuestionChoice,
-} from "./column-question";
+import type { ColumnQuestion, QuestionChoice } from "./column-question";
+import { chooseFactor, chooseReadings, type ColumnContext } from "./column-readings";
 import { removeCurrencyMark } from "./currency-marks";
 import { createNumberCellParser, type NumberCell } from "./number-cell";
 import { findHeaderFactor, NUMBER_FIELDS, type NumberFieldName } from "./number-fields";
@@ -21,55 +12,6 @@ export interface NumberColumn {
   results: CellResult<number>[];
   questions: ColumnQuestion[];
   currencyMarks: Set<string>;
-}
-
-type Question = Pick<ColumnQuestion, "kind" | "exampleText" | "choices">;
-
-interface ColumnContext {
-  field: NumberFieldName;
-  mapping: ColumnMapping;
-  /** Converts the unit that the header names. */
-  headerFactor: number | null;
-  questions: Question[];
-}
-
-/** Returns each cell's number, or null where it has two readings and the owner has not chosen. */
-function chooseReadings(cells: readonly NumberCell[], context: ColumnContext): (number | null)[] {
-  const separator = findDecimalSeparator(cells);
-  return cells.map((cell) => {
-    if (!hasTwoReadings(cell)) {
-      return Number.isNaN(cell.withDecimalPoint) ? cell.withDecimalComma : cell.withDecimalPoint;
-    }
-    if (separator !== null)
-      return separator === "." ? cell.withDecimalPoint : cell.withDecimalComma;
-
-    const factor = cell.factor || (context.headerFactor ?? 1);
-    const plausibleRole = findPlausibleRole(cell, NUMBER_FIELDS[context.field], factor);
-    if (plausibleRole === null && context.questions.length === 0) {
-      const choices = createSeparatorChoices(cell, factor);
-      context.questions.push({ kind: "separator", exampleText: cell.text, choices });
-    }
-    const role = plausibleRole ?? context.mapping.separatorRole;
-    return role === undefined ? null : getReading(cell, role);
-  });
-}
-
-/** Returns the factor for cells that name no unit, or null while the owner has not chosen one. */
-function chooseFactor(
-  cells: readonly NumberCell[],
-  readings: readonly (number | null)[],
-  context: ColumnContext,
-): number | null {
-  const mayBeKilograms = context.field === "spoolWeight" || context.field === "gramsLeft";
-  if (context.headerFactor !== null || !mayBeKilograms) return context.headerFactor ?? 1;
-  const weights = readings.map((reading, index) =>
-    cells[index]!.factor === null ? (reading ?? Infinity) : 0,
-  );
-  const weight = findAmbiguousWeight(weights);
-  if (weight === null) return 1;
-  const exampleText = cells[weights.indexOf(weight)]!.text;
-  context.questions.push({ kind: "unit", exampleText, choices: createUnitChoices(weight) });
-  return context.mapping.unitFactor ?? null;
 }
 
 function createProblem(code: ProblemCode, field: NumberFieldName, text: string): RowProblem {

@@ -42,7 +42,7 @@ const LENGTH = createUnitTable([1, "mm"]);
 const PURGE = createUnitTable([1, `${GRAM_PHRASES}, g/change, g/swap`]);
 const PRICE = createUnitTable([1, PER_PIECE_PHRASES]);
 const PACK_PRICE = createUnitTable([1, `${PER_PIECE_PHRASES}, ${PER_PACK_PHRASES}`]);
-const MIXED_PRICE = createUnitTable([1, `${PER_PIECE_PHRASES}, ${PER_PACK_PHRASES}, per kg`]);
+const SPOOL_PRICE = createUnitTable([1, `${PER_PIECE_PHRASES}, ${PER_PACK_PHRASES}, per kg`]);
 const PRICE_PER_HOUR = createUnitTable([1, "h, per h, per hr, per hour, per std, per hora"]);
 const PRICE_PER_KG = createUnitTable(
   [1, PER_KG_PHRASES],
@@ -74,7 +74,7 @@ const material = materialFieldsSchema.shape;
 const spoolWeightSchema = createDecimalSchema(MAX_GRAMS, 1);
 
 export const NUMBER_FIELDS = {
-  price: defineMoney(MIXED_PRICE),
+  price: defineMoney(SPOOL_PRICE),
   purchasePrice: defineMoney(PRICE),
   lifeHours: defineQuantity(printer.lifeHours, HOURS),
   powerW: defineQuantity(printer.powerW, POWER),
@@ -87,7 +87,7 @@ export const NUMBER_FIELDS = {
   densityGcm3: defineQuantity(material.densityGcm3, DENSITY),
   diameterMm: defineQuantity(material.diameterMm, LENGTH),
   gramsLeft: defineQuantity(material.stockedGrams, MASS),
-  spoolPrice: defineMoney(PACK_PRICE),
+  spoolPrice: defineMoney(SPOOL_PRICE),
   spoolWeight: defineQuantity(spoolWeightSchema, MASS),
   spoolCount: defineQuantity(createDecimalSchema(10_000), COUNT),
   usedGrams: defineQuantity(material.stockedGrams, MASS),

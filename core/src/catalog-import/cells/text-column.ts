@@ -4,6 +4,7 @@ import type { ColumnField } from "../fields";
 import type { Table } from "../mapping/table";
 import { memoizeByText } from "../memoize";
 import { getCellText } from "../workbook/sheet";
+import { isEmptyPlaceholder } from "./keywords";
 import type { CellResult } from "./row-problem";
 
 const PLAIN_TEXT = /^\w[ -~]*$/;
@@ -23,6 +24,7 @@ export function normalizeName(text: string): string {
 }
 
 function readText(text: string, field: ColumnField, isCsv: boolean): CellResult<string> {
+  if (field !== "name" && isEmptyPlaceholder(text)) return undefined;
   if (text.length <= MAX_NAME_LENGTH && PLAIN_TEXT.test(text)) return text;
   const name = normalizeName(isCsv ? unescapeFormula(text.replace(TEXT_FORMULA, "$1")) : text);
   if (name.length > MAX_NAME_LENGTH)

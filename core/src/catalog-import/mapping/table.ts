@@ -1,3 +1,4 @@
+import { splitWords } from "../cells/words";
 import { getCellText, isRowEmpty, listCellTexts, type Row, type Sheet } from "../workbook/sheet";
 import { MAX_DATA_ROW_COUNT, SpreadsheetError } from "../workbook/spreadsheet-error";
 import { isUnitRow } from "./header-row";
@@ -29,6 +30,13 @@ export function getColumnLetter(index: number): string {
   return prefix + String.fromCharCode("A".charCodeAt(0) + (index % LETTER_COUNT));
 }
 
+function appendUnit(header: string, unit: string): string {
+  const unitWords = splitWords(unit).join(" ");
+  const isRepeated =
+    unitWords !== "" && ` ${splitWords(header).join(" ")}`.endsWith(` ${unitWords}`);
+  return /[^-–—]/.test(unit) && !isRepeated ? `${header} (${unit})` : header;
+}
+
 function listColumns(headers: readonly string[], rows: readonly Row[]): TableColumn[] {
   const sampledRows = rows.slice(0, SAMPLED_ROW_COUNT);
   const columnCount = Math.max(headers.length, ...sampledRows.map((row) => row.length));
@@ -44,9 +52,7 @@ export function createTable(sheet: Sheet, headerRowIndex: number | null): Table 
   let startIndex = headerRowIndex === null ? 0 : headerRowIndex + 1;
   const units = listCellTexts(sheet.rows[startIndex]);
   if (headerRowIndex !== null && isUnitRow(units)) {
-    headers = headers.map((header, index) =>
-      units[index] ? `${header} (${units[index]})` : header,
-    );
+    headers = headers.map((header, index) => appendUnit(header, units[index] ?? ""));
     startIndex += 1;
   }
 

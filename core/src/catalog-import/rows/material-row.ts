@@ -1,12 +1,7 @@
 import { roundQuantity } from "../../money/decimal";
 import { DEFAULT_MATERIAL_FIELDS } from "../../workshop/material";
 import { parseColour } from "../cells/colours";
-import {
-  findMaterialType,
-  isEmptyPlaceholder,
-  isTrueKeyword,
-  normalizeMaterialType,
-} from "../cells/keywords";
+import { findMaterialType, isTrueKeyword, normalizeMaterialType } from "../cells/keywords";
 import type { RowProblem } from "../cells/row-problem";
 import { hasField, type Mapping } from "../mapping/column-mapping";
 import { memoizeByText } from "../memoize";
@@ -41,9 +36,7 @@ export function createMaterialReader(
   mapping: Mapping,
 ): (cells: RowCells, rowNumber: number) => ValidRow | RowProblem {
   const isNameComposed = hasField(mapping, "brand") || !hasField(mapping, "name");
-  const getColour = memoizeByText((text) =>
-    isEmptyPlaceholder(text) ? undefined : parseColour(text),
-  );
+  const getColour = memoizeByText(parseColour);
   const getType = memoizeByText(normalizeMaterialType);
   const getCategoryType = memoizeByText((text) => findMaterialType(text) && getType(text));
 

@@ -6,6 +6,7 @@ import { readTextColumn } from "../cells/text-column";
 import type { ColumnField } from "../fields";
 import type { Mapping } from "../mapping/column-mapping";
 import type { Table } from "../mapping/table";
+import { getCellText } from "../workbook/sheet";
 
 export interface FieldColumn {
   field: ColumnField;
@@ -21,21 +22,36 @@ export interface ReadColumns {
   currencyMarks: string[];
 }
 
+/** A cell that says "20 €/kg" is a price per kg, even in a column of prices per spool. */
+function extractPricesPerKg(table: Table, { columnIndex, results }: FieldColumn): FieldColumn {
+  const isPerKg = (rowIndex: number): boolean =>
+    /kg/i.test(getCellText(table.rows[rowIndex]![columnIndex]));
+  return {
+    field: "pricePerKg",
+    columnIndex,
+    results: results.map((result, rowIndex) => (isPerKg(rowIndex) ? result : undefined)),
+  };
+}
+
 export function readColumns(table: Table, mapping: Mapping): ReadColumns {
+  const columns: FieldColumn[] = [];
   const questions: ColumnQuestion[] = [];
   const currencyMarks = new Set<string>();
-  const sortedMapping = [...mapping].sort(
+  for (const columnMapping of [...mapping].sort(
     (first, second) => first.columnIndex - second.columnIndex,
-  );
-  const columns = sortedMapping.map((columnMapping): FieldColumn => {
+  )) {
     const { field, columnIndex } = columnMapping;
     if (!isNumberField(field)) {
-      return { field, columnIndex, results: readTextColumn(table, columnIndex, field) };
+      columns.push({ field, columnIndex, results: readTextColumn(table, columnIndex, field) });
+      continue;
     }
-    const column = readNumberColumn(table, field, columnMapping);
-    questions.push(...column.questions);
-    for (const mark of column.currencyMarks) currencyMarks.add(mark);
-    return { field, columnIndex, results: column.results };
-  });
+    const numberColumn = readNumberColumn(table, field, columnMapping);
+    const column = { field, columnIndex, results: numberColumn.results };
+    columns.push(column);
+    if (field === "price" || field === "spoolPrice")
+      columns.push(extractPricesPerKg(table, column));
+    questions.push(...numberColumn.questions);
+    for (const mark of numberColumn.currencyMarks) currencyMarks.add(mark);
+  }
   return { columns, questions, currencyMarks: [...currencyMarks] };
 }
