@@ -10,17 +10,19 @@ export type Environment = NodeJS.ProcessEnv;
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
 
-const DATABASE_SCRIPT_PATH = path.join(ROOT_DIRECTORY, "dev/server/manage_database.py");
+const DEVELOPMENT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/server");
+const DATABASE_SCRIPT_PATH = path.join(DEVELOPMENT_DIRECTORY, "manage_database.py");
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** The development settings, which the process's own environment overrides. */
 export function getDevelopmentEnvironment(): Environment {
   return {
     ...developmentValues,
-    MEDIA_ROOT: path.join(ROOT_DIRECTORY, "dev/server/media"),
+    MEDIA_ROOT: path.join(DEVELOPMENT_DIRECTORY, "media"),
     PYTHONUNBUFFERED: "1",
     ...process.env,
-    DJANGO_SETTINGS_MODULE: "config.settings",
+    DJANGO_SETTINGS_MODULE: "development_settings",
+    PYTHONPATH: [SERVER_DIRECTORY, DEVELOPMENT_DIRECTORY].join(path.delimiter),
   };
 }
 

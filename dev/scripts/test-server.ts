@@ -73,7 +73,7 @@ function waitUntilListening(serverProcess: ChildProcess): Promise<string> {
   });
 }
 
-/** Starts the production server stack on a free loopback port, with a database of its own. */
+/** Starts the server under gunicorn on a free loopback port, with a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const directory = await mkdtemp(path.join(tmpdir(), "layerworth-server-"));
   const mailDirectory = path.join(directory, "mail");

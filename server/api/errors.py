@@ -42,7 +42,7 @@ class InvalidLogoError(ApiError):
 
 class LengthRequiredError(ApiError):
     status_code = status.HTTP_411_LENGTH_REQUIRED
-    default_detail = "A request with a body needs a Content-Length header."
+    default_detail = "A request with a body needs a valid Content-Length header."
 
 
 class PayloadTooLargeError(ApiError):

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
+from rest_framework.fields import empty
 
 MAX_DECIMALS = 4
 # PostgreSQL stores neither NUL nor a surrogate. JSON parsing has already joined valid pairs.
@@ -183,6 +184,9 @@ class UncheckedField(StrictField):
     def __init__(self, serializer_class: type[serializers.Serializer[Any]], **kwargs: Any) -> None:
         super().__init__(**kwargs)
         self.serializer_class = serializer_class
+
+    def run_validation(self, data: object = empty) -> object:
+        return data
 
     def to_internal_value(self, data: object) -> object:
         return data

@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from django.utils.cache import add_never_cache_headers
@@ -6,6 +7,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from api.errors import LengthRequiredError, PayloadTooLargeError
+
+CONTENT_LENGTH = re.compile("[0-9]{1,18}")
 
 
 class ApiView(APIView):
@@ -20,7 +23,7 @@ class ApiView(APIView):
     def check_body_size(self, request: Request) -> None:
         content_length = request.headers.get("Content-Length") or "0"
         # Django reads a chunked body as an empty one, which would give a misleading error.
-        if "Transfer-Encoding" in request.headers or not content_length.isdecimal():
+        if "Transfer-Encoding" in request.headers or not CONTENT_LENGTH.fullmatch(content_length):
             raise LengthRequiredError
         if int(content_length) > self.max_body_bytes:
             raise PayloadTooLargeError(

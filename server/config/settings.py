@@ -1,5 +1,6 @@
 """Production settings. docs/deployment.md describes each environment variable."""
 
+import os
 from pathlib import Path
 
 import environ
@@ -11,7 +12,8 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 SECONDS_PER_DAY = 24 * 60 * 60
 
 DEBUG = False
-SECRET_KEY = env.str("SECRET_KEY")
+# django-environ would read a generated key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ.get("SECRET_KEY") or env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 OPERATOR_NAME: str = env.str("OPERATOR_NAME")
 OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
@@ -33,6 +35,7 @@ MIDDLEWARE = [
     "csp.middleware.CSPMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "accounts.middleware.discard_malformed_session_cookie",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -107,7 +110,7 @@ REST_FRAMEWORK = {
         "rest_framework.authentication.SessionAuthentication",
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["api.parsers.Utf8JsonParser"],
+    "DEFAULT_PARSER_CLASSES": ["api.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "api.negotiation.FixedRendererNegotiation",
     "DEFAULT_METADATA_CLASS": None,

@@ -1,4 +1,4 @@
-from django.http import FileResponse
+from django.http import HttpResponse
 from django.urls import reverse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -12,7 +12,8 @@ from api.fields import HashField
 from api.serializers import ApiSerializer, describe_errors
 from api.views import ApiView
 from logos.images import MAX_LOGO_BYTES
-from logos.storage import find_logo, replace_logo
+from logos.models import Logo
+from logos.storage import replace_logo
 
 
 class StoredLogoSerializer(ApiSerializer):
@@ -27,13 +28,16 @@ class LogoView(ApiView):
         operation_id="getLogo",
         responses={(200, "image/*"): OpenApiTypes.BINARY, **describe_errors(401, 404)},
     )
-    def get(self, request: Request) -> FileResponse:
+    def get(self, request: Request) -> HttpResponse:
         """Returns the account's logo. The `ETag` header is its SHA-256."""
-        logo = find_logo(get_account(request))
-        if logo is None:
-            raise NotFound("The account has no logo.")
+        try:
+            logo = Logo.objects.get(account=get_account(request))
+            with logo.file.open() as file:
+                content = file.read()
+        except (Logo.DoesNotExist, FileNotFoundError):
+            raise NotFound("The account has no logo.") from None
         headers = {"ETag": f'"{logo.sha256}"'}
-        return FileResponse(logo.file.open(), content_type=logo.content_type, headers=headers)
+        return HttpResponse(content, content_type=logo.content_type, headers=headers)
 
     @extend_schema(
         operation_id="putLogo",

@@ -15,3 +15,7 @@ os.environ.update(
 )
 
 from config.settings import *  # noqa: F403
+
+REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"  # noqa: F405
+# Lets two checkouts run their tests at once on one PostgreSQL server.
+DATABASES["default"]["TEST"] = {"NAME": f"layerworth_pytest_{os.getpid()}"}  # noqa: F405
