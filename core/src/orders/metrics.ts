@@ -1,3 +1,4 @@
+import { convertToNumber, sumDecimals } from "../money/decimal";
 import { convertFromMinorUnits, convertToMinorUnits, getMinorUnitScale } from "./minor-units";
 import { addMonths, getMonthStart } from "./months";
 import type { Order } from "./order";
@@ -80,4 +81,22 @@ export function calculateMonthlyHistory(
     buckets[index]!.orders.push(order);
   }
   return buckets.map((bucket) => sumMonth(bucket.month, bucket.orders, currency));
+}
+
+export function sumHistory(
+  history: readonly MonthMetrics[],
+): Pick<MonthMetrics, "revenue" | "net" | "orderCount" | "otherCurrencyCount"> {
+  const sumField = (field: Exclude<keyof MonthMetrics, "month">): number =>
+    convertToNumber(sumDecimals(history.map((metrics) => metrics[field])));
+  return {
+    revenue: sumField("revenue"),
+    net: sumField("net"),
+    orderCount: sumField("orderCount"),
+    otherCurrencyCount: sumField("otherCurrencyCount"),
+  };
+}
+
+/** Returns net profit as a share of the revenue before tax, or null without such revenue. */
+export function calculateMargin({ revenue, tax, net }: MonthMetrics): number | null {
+  return revenue > tax ? net / (revenue - tax) : null;
 }

@@ -15,3 +15,8 @@ export function addMonths(month: string, monthCount: number): string {
 export function getMonthStart(month: string): string {
   return dayjs(month).toISOString();
 }
+
+export function countMonthsBetween(startMonth: string, endMonth: string): number {
+  const [start, end] = [dayjs(startMonth), dayjs(endMonth)];
+  return (end.year() - start.year()) * 12 + end.month() - start.month();
+}

@@ -1,10 +1,21 @@
+import { z } from "zod";
+
 import { applyPercentage, convertToNumber, roundMoney } from "../money/decimal";
+import { createDecimalSchema, dateSchema, MAX_AMOUNT } from "../records/field-schemas";
 import { convertFromMinorUnits, convertToMinorUnits, getMinorUnitScale } from "./minor-units";
 import type { Order, Payment } from "./order";
 
 type PayableOrder = Pick<Order, "payments" | "snapshot" | "pricingSettings" | "depositPct">;
 
 export type PaymentStatus = "unpaid" | "partlyPaid" | "paid" | "overpaid";
+
+export type PaymentFormValues = Omit<Payment, "id">;
+
+/** A payment is at least one minor unit of `currency`. */
+export function createPaymentFormSchema(currency: string): z.ZodType<PaymentFormValues> {
+  const amount = createDecimalSchema(MAX_AMOUNT, 1 / getMinorUnitScale(currency));
+  return z.object({ amount, paymentDate: dateSchema });
+}
 
 function subtractPayments(amount: number, order: PayableOrder): number {
   const scale = getMinorUnitScale(order.pricingSettings.currency);

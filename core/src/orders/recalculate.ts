@@ -2,12 +2,14 @@ import { copyPricingSettings } from "../pricing/pricing-settings";
 import type { RecordLists } from "../records/collections";
 import { getProfile } from "../workshop/business-profile";
 import { applyCurrentRates } from "./job-rates";
-import type { OrderFields } from "./order";
+import { type OrderFields, orderFieldsSchema } from "./order";
 import { priceOrder } from "./order-pricing";
 
 type Workshop = Omit<RecordLists, "orders">;
 
-export function hasOtherCurrency(order: OrderFields, workshop: Pick<Workshop, "profile">): boolean {
+const ratesSchema = orderFieldsSchema.pick({ jobs: true, pricingSettings: true });
+
+function hasOtherCurrency(order: OrderFields, workshop: Pick<Workshop, "profile">): boolean {
   return order.pricingSettings.currency !== getProfile(workshop).currency;
 }
 
@@ -24,4 +26,13 @@ export function recalculateOrder<T extends OrderFields>(order: T, workshop: Work
     pricingSettings: copyPricingSettings(getProfile(workshop)),
     priceOverride: hasOtherCurrency(order, workshop) ? null : order.priceOverride,
   });
+}
+
+/** Parsing puts the keys in the schema's order, which a record from the server may not have. */
+function serializeRates({ jobs, pricingSettings }: OrderFields): string {
+  return JSON.stringify(ratesSchema.parse({ jobs, pricingSettings }));
+}
+
+export function hasCurrentRates(order: OrderFields, workshop: Workshop): boolean {
+  return serializeRates(order) === serializeRates(recalculateOrder(order, workshop));
 }
