@@ -20,6 +20,11 @@ def test_escapes_operator_name(client, settings, path):
 
 
 @parametrize_pages
+def test_marks_current_page_in_navigation(client, path):
+    assert f'href="{path}" aria-current="page"' in client.get(path).text
+
+
+@parametrize_pages
 def test_sets_no_cookie(client, path):
     assert not client.get(path).cookies
 

@@ -20,8 +20,8 @@
         Layerworth
       </a>
       <nav aria-label="Legal">
-        <a href="{% url 'privacy' %}"{% if request.resolver_match.url_name == "privacy" %} aria-current="page"{% endif %}>Privacy</a>
-        <a href="{% url 'terms' %}"{% if request.resolver_match.url_name == "terms" %} aria-current="page"{% endif %}>Terms</a>
+        <a href="{% url 'privacy' %}"{% if page_name == "privacy" %} aria-current="page"{% endif %}>Privacy</a>
+        <a href="{% url 'terms' %}"{% if page_name == "terms" %} aria-current="page"{% endif %}>Terms</a>
       </nav>
     </div>
   </header>
