@@ -9,7 +9,7 @@ import {
 } from "../orders/job-rates";
 import { SALES_CHANNELS } from "../orders/order";
 import type { QuoteInput } from "../pricing/calculate-quote";
-import type { PricingSettings } from "../pricing/pricing-settings";
+import { copyPricingSettings, type PricingSettings } from "../pricing/pricing-settings";
 import type { RecordLists } from "../records/collections";
 import { excludeDeleted, type RecordMetadata } from "../records/record-metadata";
 import { getProfile } from "../workshop/business-profile";
@@ -30,7 +30,7 @@ export function createQuoteInput(
   return {
     jobs: [extractJob(draft)],
     channel: draft.channel,
-    pricingSettings,
+    pricingSettings: copyPricingSettings(pricingSettings),
     discountPct: 0,
     shippingCost: 0,
     priceOverride: null,
@@ -109,4 +109,14 @@ export function replaceInvalidFields(
   const issues = calculatorDraftSchema.safeParse(draft).error?.issues ?? [];
   const invalidKeys = issues.map((issue) => issue.path[0] as keyof CalculatorDraft);
   return { ...draft, ...Object.fromEntries(invalidKeys.map((key) => [key, lastValidDraft[key]])) };
+}
+
+/** True while the job has no weight, time, labour or hardware to charge for. */
+export function isJobEmpty(job: Job): boolean {
+  return (
+    job.printMinutes === 0 &&
+    job.materialLines.every((line) => line.grams === 0) &&
+    job.laborLines.every((line) => line.hours === 0) &&
+    job.hardwareLines.every((line) => line.qty === 0)
+  );
 }

@@ -51,11 +51,32 @@ export const DEFAULT_MATERIAL_FIELDS: MaterialFields = {
   stockedGrams: 1000,
 };
 
-/** Returns the density of the base polymer, so that "PLA+", "pla-cf" and "Silk PLA" count as PLA. */
-export function findTypicalDensity(materialType: string): number | null {
+type BasePolymer = keyof typeof DENSITY_BY_MATERIAL_TYPE;
+
+const BASE_POLYMERS = Object.keys(DENSITY_BY_MATERIAL_TYPE) as BasePolymer[];
+const POLYMER_BY_SYNONYM: Record<string, BasePolymer> = {
+  FLEX: "TPU",
+  NYLON: "PA",
+  SILK: "PLA",
+};
+
+/** Returns "PLA" for "PLA+", "pla-cf" and "Silk PLA", and null for a type that is not known. */
+export function findBasePolymer(materialType: string): BasePolymer | null {
+  // "ABS-like resin" is a resin, whatever else its name holds.
+  if (/resin|harz/i.test(materialType)) return "Resin";
   const words = materialType.toUpperCase().split(/[^A-Z]+/);
-  const entry = Object.entries(DENSITY_BY_MATERIAL_TYPE).find(([type]) =>
-    words.includes(type.toUpperCase()),
+  return (
+    BASE_POLYMERS.find((polymer) => words.includes(polymer.toUpperCase())) ??
+    words.map((word) => POLYMER_BY_SYNONYM[word]).find(Boolean) ??
+    null
   );
-  return entry?.[1] ?? null;
+}
+
+export function findTypicalDensity(materialType: string): number | null {
+  const polymer = findBasePolymer(materialType);
+  return polymer === null ? null : DENSITY_BY_MATERIAL_TYPE[polymer];
+}
+
+export function isResinMaterial(material: Pick<Material, "type">): boolean {
+  return findBasePolymer(material.type) === "Resin";
 }

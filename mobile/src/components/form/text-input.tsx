@@ -21,6 +21,8 @@ export interface TextInputProps extends FieldLabels, NativeTextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   isMono?: boolean;
+  /** Marks the box when the error is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextInput({
@@ -32,13 +34,14 @@ export function TextInput({
   leading,
   trailing,
   isMono = false,
+  isInvalid = false,
   onBlur,
   style,
   ...inputProps
 }: TextInputProps): ReactElement {
   const { scheme, colours } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const boxStyle = useInputBoxStyle(isFocused, error !== undefined);
+  const boxStyle = useInputBoxStyle(isFocused, isInvalid || error !== undefined);
   const singleLineProps: NativeTextInputProps = {
     returnKeyType: "next",
     submitBehavior: "submit",

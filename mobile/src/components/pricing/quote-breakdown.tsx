@@ -1,7 +1,7 @@
 import type { Quote } from "@layerworth/core/pricing/calculate-quote";
 import { COST_LINE_NAMES } from "@layerworth/core/pricing/job-cost";
 import type { ChartColours } from "@layerworth/core/theme/tokens";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
@@ -25,6 +25,8 @@ interface QuoteBreakdownProps {
   currency: string;
   /** An agreed price replaces the discount and the minimum price, so they are not mentioned. */
   hasPriceOverride?: boolean;
+  /** Further rows below the price. */
+  children?: ReactNode;
 }
 
 /** Shows where the money goes. Cost, net profit and fees add up to the price before tax. */
@@ -93,6 +95,7 @@ export function QuoteBreakdown(props: QuoteBreakdownProps): ReactElement {
         {renderLine("tax")}
         <Divider />
         <DetailRow label={t("shared.breakdown.price")} value={formatMoney(quote.price)} isStrong />
+        {props.children}
       </Stack>
     </Card>
   );

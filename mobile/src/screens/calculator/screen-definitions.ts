@@ -1,3 +1,9 @@
 import type { ScreenDefinition } from "@/navigation/routes";
 
-export const CALCULATOR_SCREENS: ScreenDefinition[] = [];
+import { JobFormScreen } from "./job-form-screen";
+import { QuickResultScreen } from "./quick-result-screen";
+
+export const CALCULATOR_SCREENS: ScreenDefinition[] = [
+  { name: "JobForm", component: JobFormScreen, isModal: true },
+  { name: "QuickResult", component: QuickResultScreen, isModal: true },
+];
