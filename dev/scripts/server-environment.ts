@@ -70,9 +70,6 @@ export async function prepareDatabase(environment: Environment): Promise<void> {
 /** Keeps the host, credentials and options of DATABASE_URL. */
 export function replaceDatabaseName(environment: Environment, databaseName: string): Environment {
   // `URL` rejects libpq's form with a user and no host, as in postgres://user@/name.
-  const databaseUrl = environment.DATABASE_URL?.replace(
-    /^([^/]*\/\/[^/?]*)[^?]*/,
-    `$1/${databaseName}`,
-  );
+  const databaseUrl = environment.DATABASE_URL?.replace(/\/[^/?]*(?=\?|$)/, `/${databaseName}`);
   return { ...environment, DATABASE_URL: databaseUrl };
 }

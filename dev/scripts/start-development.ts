@@ -15,7 +15,6 @@ import {
 
 const SERVER_PORT = 8000;
 const DASHBOARD_PORT = 5173;
-const METRO_PORT = 8081;
 /** Django's console e-mail backend ends each message with this line. */
 const END_OF_EMAIL = "-".repeat(79);
 
@@ -65,7 +64,7 @@ function startDashboard(): void {
 }
 
 function startMetro(): void {
-  console.log(`Metro      http://localhost:${METRO_PORT}\n`);
+  console.log("App        Metro prints its address and QR code below.\n");
   const expoArguments = ["start", "--dev-client", ...process.argv.slice(2)];
   const metro = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
     cwd: path.join(ROOT_DIRECTORY, "dev"),
