@@ -23,7 +23,7 @@ it("pulls a page again when its records could not be stored", async () => {
   const material = buildMaterial();
   account.storeRecord("materials", material);
   device.storage.isFull = true;
-  await expect(device.sync()).rejects.toThrow("device");
+  await expect(device.sync()).rejects.toThrow("storage is full");
 
   device.storage.isFull = false;
   await device.sync();

@@ -51,7 +51,7 @@ it("keeps the time of the last successful sync after a failure", async () => {
 
   await device.engine.sync();
 
-  expect(device.engine.activity.getState()).toMatchObject({ isSyncing: false, failure: "network" });
+  expect(device.engine.activity.getState()).toMatchObject({ error: { kind: "network" } });
   expect(getSyncState().lastSyncedAt).toBe(lastSyncedAt);
 });
 
@@ -100,7 +100,7 @@ describe("the token store", () => {
   it("does not end the session while it is locked", async () => {
     jest.spyOn(device.tokenStore, "getToken").mockRejectedValueOnce(new Error("locked"));
 
-    await expect(device.sync()).rejects.toThrow("device");
+    await expect(device.sync()).rejects.toThrow("locked");
 
     expect(getSyncState().session).toBe("active");
   });
@@ -142,7 +142,7 @@ describe("signing out", () => {
 
     await device.engine.signOutEverywhere();
 
-    await expect(otherDevice.sync()).rejects.toThrow("unauthorized");
+    await expect(otherDevice.sync()).rejects.toMatchObject({ kind: "unauthorized" });
   });
 
   it.each(["signOutEverywhere", "deleteAccount"])("fails offline in %s", async (methodName) => {

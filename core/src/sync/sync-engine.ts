@@ -7,7 +7,7 @@ import type { RecordStore } from "../storage/record-store";
 import type { StoredValue } from "../storage/stored-value";
 import { createTaskQueue } from "../storage/task-queue";
 import { AccountSession } from "./account-session";
-import { isRequestError, RequestError, type RequestErrorKind } from "./requests/request-error";
+import { isRequestError } from "./requests/request-error";
 import type { Connection } from "./requests/send-request";
 import { type LogoStatus, syncLogo } from "./sync-logo";
 import { syncRecords } from "./sync-records";
@@ -23,17 +23,14 @@ export interface SyncDependencies {
   getCurrentTime(): Date;
 }
 
-/** "device" is a failure on the phone, such as full storage or a locked keychain. */
-export type SyncFailure = RequestErrorKind | "device";
-
 export interface SyncActivity {
   isSyncing: boolean;
-  /** Why the latest sync failed, or null. */
-  failure: SyncFailure | null;
+  /** Null after a successful sync. Anything but a RequestError is a failure of the phone itself. */
+  error: unknown;
   logoStatus: LogoStatus;
 }
 
-const IDLE_ACTIVITY: SyncActivity = { isSyncing: false, failure: null, logoStatus: "synced" };
+const IDLE_ACTIVITY: SyncActivity = { isSyncing: false, error: null, logoStatus: "synced" };
 
 /** Runs syncs and changes of session one at a time, so that no sync outlives its account. */
 export class SyncEngine {
@@ -104,13 +101,10 @@ export class SyncEngine {
       const logoStatus = await this.session.runAuthenticated((connection) =>
         this.exchangeChanges({ ...connection, signal }),
       );
-      this.activity.setState({ isSyncing: false, failure: null, logoStatus });
+      this.activity.setState({ isSyncing: false, error: null, logoStatus });
     } catch (error) {
-      const failure = error instanceof RequestError ? error.kind : "device";
-      this.activity.setState({
-        isSyncing: false,
-        failure: isRequestError(error, "cancelled") ? null : failure,
-      });
+      const isCancelled = isRequestError(error, "cancelled");
+      this.activity.setState({ isSyncing: false, error: isCancelled ? null : error });
     }
   }
 

@@ -74,11 +74,11 @@ export class TestDevice {
     await this.engine.signIn(email, await this.backend.readLatestCode(email));
   }
 
-  /** Throws when the sync fails. A test that expects a failure calls `engine.sync`. */
+  /** Unlike `engine.sync`, it rejects when the sync fails. */
   async sync(): Promise<void> {
     await this.engine.sync();
-    const { failure } = this.engine.activity.getState();
-    if (failure !== null) throw new Error(`sync ended with failure ${failure}`);
+    const { error } = this.engine.activity.getState();
+    if (error !== null) throw error;
   }
 
   advanceClock(milliseconds: number): void {

@@ -88,7 +88,7 @@ export function describeNewEpochScenarios(getBackend: () => SyncBackend) {
 
       await getBackend().restoreBackup();
       device.network.interceptNext("GET /sync", (forward) => forward(), failConnection);
-      await expect(device.sync()).rejects.toThrow("network");
+      await expect(device.sync()).rejects.toMatchObject({ kind: "network" });
       await device.restart();
       await device.sync();
 

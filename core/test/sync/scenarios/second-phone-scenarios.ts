@@ -54,7 +54,7 @@ export function describeSecondPhoneScenarios(getBackend: () => SyncBackend) {
       await secondPhone.signIn(email);
 
       secondPhone.network.interceptNext("GET /sync", ...faults);
-      await expect(secondPhone.sync()).rejects.toThrow("network");
+      await expect(secondPhone.sync()).rejects.toMatchObject({ kind: "network" });
       await secondPhone.restart();
       await secondPhone.sync();
       await firstPhone.sync();

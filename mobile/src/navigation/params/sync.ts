@@ -2,6 +2,9 @@ import type { ResultRequest } from "../screen-result-request";
 
 export type SyncParams = {
   SignIn: ResultRequest | undefined;
+  RejectedRecords: undefined;
+  ReplacedEdits: undefined;
+  ReplacedEdit: { editKey: string };
 };
 
 export interface SyncResults {
