@@ -97,7 +97,11 @@ async function inflateBlock(
   });
   for (let offset = 0; offset < data.length && byteCount <= size; offset += INFLATE_INPUT_BYTES) {
     const end = offset + INFLATE_INPUT_BYTES;
-    stream.push(data.subarray(offset, end), end >= data.length);
+    try {
+      stream.push(data.subarray(offset, end), end >= data.length);
+    } catch (error) {
+      throw new ImportError("corrupt", `a block is not a zlib stream: ${String(error)}`);
+    }
     await scheduler.yieldIfDue(0);
   }
   if (byteCount === size) return concatenateBytes(parts);

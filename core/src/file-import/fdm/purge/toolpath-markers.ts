@@ -52,5 +52,10 @@ export function findCommentText(bytes: Uint8Array, semicolonIndex: number): numb
 
 export function findMarkerAt(bytes: Uint8Array, index: number): Marker | null {
   const markers = MARKERS_BY_FIRST_BYTE[bytes[index]!];
-  return markers?.find(({ prefix }) => hasPrefixAt(bytes, index, prefix)) ?? null;
+  if (markers === undefined) return null;
+  // An indexed loop, because callbacks and iterators are slow without a JIT.
+  for (let position = 0; position < markers.length; position += 1) {
+    if (hasPrefixAt(bytes, index, markers[position]!.prefix)) return markers[position]!;
+  }
+  return null;
 }

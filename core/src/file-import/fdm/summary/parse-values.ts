@@ -1,5 +1,5 @@
 /** More slots than any slicer offers. It bounds the work that a corrupt list can cause. */
-export const MAX_SLOT_COUNT = 256;
+export const MAX_SLOT_COUNT = 128;
 
 const MAX_QUANTITY = 1e10;
 /** In characters. It admits the flush matrix of 32 slots on 4 nozzles. */

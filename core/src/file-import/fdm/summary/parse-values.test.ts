@@ -1,0 +1,43 @@
+import { parseColour, parseDuration, parseLabelList, parseSlotNumbers } from "./parse-values";
+
+it.each([
+  ["8h 35m 49s", 30_949],
+  ["2h30m", 9000],
+  ["1d 0h 0m 1s", 86_401],
+  ["3 hours 45 minutes", 13_500],
+  ["7.94 minutes", 476.4],
+  ["2:11:47", 7907],
+  ["2628.38", 2628.38],
+  ["2628,38", 2628.38],
+  ["0.000000s", null],
+  ["-5", null],
+  ["{print_time}", null],
+  ["", null],
+])("parses the duration %j as %j", (text, expectedSeconds) => {
+  expect(parseDuration(text)).toBe(expectedSeconds);
+});
+
+it.each([
+  ["PLA;PETG-CF", ["PLA", "PETG-CF"]],
+  [";#FF0000;", [null, "#FF0000", null]],
+  ['"a;b";"say \\"hi\\"";""', ["a;b", 'say "hi"', null]],
+])("parses the label list %j", (text, expectedLabels) => {
+  expect(parseLabelList(text)).toEqual(expectedLabels);
+});
+
+it.each([
+  ["1.5, 0, 2", 3, [1.5, 0, 2]],
+  ["27,34", 2, [27, 34]],
+  ["10,76, 2,5", 2, [10.76, 2.5]],
+  ["10,76,2,5", 2, []],
+])("parses %j for %d slots", (text, slotCount, expectedValues) => {
+  expect(parseSlotNumbers(text, slotCount)).toEqual(expectedValues);
+});
+
+it.each([
+  ["#00AE42", "#00ae42"],
+  ["#00AE42FF", "#00ae42"],
+  ["green", null],
+])("parses the colour %s as %s", (text, expectedColour) => {
+  expect(parseColour(text)).toBe(expectedColour);
+});
