@@ -65,6 +65,11 @@
     cursor: pointer;
   }
 
+  /* A full-width space would part a number from its unit. */
+  .font-mono {
+    word-spacing: -0.25em;
+  }
+
   ::placeholder {
     @apply text-muted;
   }

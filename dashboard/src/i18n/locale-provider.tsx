@@ -19,7 +19,7 @@ function createLocale(language: Language): Locale {
   const translator = createInstance();
   void translator.init({
     lng: language,
-    // A language such as Spanish has a plural form for millions, which the texts do not.
+    // Spanish and Portuguese have a plural form for whole millions, which the texts lack.
     fallbackLng: "en",
     resources: {
       [language]: { translation: TRANSLATIONS[language] },

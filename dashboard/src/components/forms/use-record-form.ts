@@ -13,6 +13,8 @@ import { type DraftForm, useDraftForm } from "./use-draft-form";
 
 export interface RecordFormDefinition<C extends CollectionName, T extends FieldValues> {
   collection: C;
+  /** Only for a record's second form. By default the record identifies the draft. */
+  draftKey?: string;
   schema: z.ZodType<T>;
   getValues(record: RecordOf<C>, records: RecordLists): T;
   applyChanges(record: RecordOf<C>, changes: Partial<T>, records: RecordLists): RecordOf<C>;
@@ -47,7 +49,7 @@ export function useRecordForm<C extends CollectionName, T extends FieldValues>(
   }
 
   return useDraftForm({
-    draftKey: `${definition.collection}:${record.id}`,
+    draftKey: definition.draftKey ?? `${definition.collection}:${record.id}`,
     savedValues,
     schema: definition.schema,
     save: saveChanges,

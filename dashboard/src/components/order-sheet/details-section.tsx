@@ -1,13 +1,22 @@
 import { EMPTY_VALUE } from "@layerworth/core/formatting/formatter";
 import type { Order } from "@layerworth/core/orders/order";
+import { isOrderActive } from "@layerworth/core/orders/order-status";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../i18n/locale-provider";
+import { STAGE_ICONS } from "../orders/stages";
+import { Button } from "../ui/button";
 import { DetailRow } from "../ui/detail-row";
 import { SheetSection } from "../ui/sheet";
 
-export function DetailsSection({ order }: { order: Order }): ReactNode {
+export function DetailsSection({
+  order,
+  onDecline,
+}: {
+  order: Order;
+  onDecline(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
@@ -23,6 +32,11 @@ export function DetailsSection({ order }: { order: Order }): ReactNode {
           {order.completedAt === null ? EMPTY_VALUE : formatter.formatDate(order.completedAt)}
         </DetailRow>
       </dl>
+      {isOrderActive(order) && (
+        <Button icon={STAGE_ICONS.declined} onClick={onDecline}>
+          {t("move.decline")}
+        </Button>
+      )}
     </SheetSection>
   );
 }

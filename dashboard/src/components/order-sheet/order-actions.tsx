@@ -2,7 +2,7 @@ import { createDocumentLocale } from "@layerworth/core/documents/document-locale
 import { buildJobSheet } from "@layerworth/core/documents/job-sheet/build-job-sheet";
 import { renderHtmlPage } from "@layerworth/core/documents/print-document";
 import type { Order } from "@layerworth/core/orders/order";
-import { isOrderActive, type OrderStage } from "@layerworth/core/orders/order-status";
+import type { OrderStage } from "@layerworth/core/orders/order-status";
 import { Printer } from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,15 +32,10 @@ export function OrderActions({ order, onMove }: OrderActionsProps): ReactNode {
   }
 
   return (
-    <div className="flex flex-wrap justify-end gap-2">
-      <Button icon={Printer} onClick={printJobSheet} className="mr-auto">
+    <div className="flex flex-wrap justify-between gap-2 max-sm:*:grow">
+      <Button icon={Printer} onClick={printJobSheet}>
         {t("order.printJobSheet")}
       </Button>
-      {isOrderActive(order) && (
-        <Button variant="ghost" onClick={() => onMove("declined")}>
-          {t("move.decline")}
-        </Button>
-      )}
       {nextStatus && (
         <Button
           variant="primary"
@@ -48,7 +43,6 @@ export function OrderActions({ order, onMove }: OrderActionsProps): ReactNode {
           isPending={isMoving}
           // A double click would otherwise move the order two stages.
           onClick={({ detail: clickCount }) => clickCount <= 1 && onMove(nextStatus)}
-          className="max-sm:w-full"
         >
           {t(isDeclined ? "move.reopen" : `move.to.${nextStatus}`)}
         </Button>

@@ -46,7 +46,7 @@ function OrderSheet({ order }: { order: Order }): ReactNode {
       <PaymentsSection order={order} />
       <JobsSection order={order} />
       <BreakdownSection order={order} />
-      <DetailsSection order={order} />
+      <DetailsSection order={order} onDecline={() => moveOrder(order, "declined")} />
       {dialog}
     </Sheet>
   );

@@ -11,14 +11,14 @@ import { useFormatter } from "../../i18n/locale-provider";
 import { ErrorNotice } from "../forms/error-notice";
 import { IconButton } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
-import { getPaymentDraftKey, PaymentForm } from "./payment-form";
+import { EditPaymentForm, getPaymentDraftKey } from "./payment-form";
 
 export function PaymentRow({ order, payment }: { order: Order; payment: Payment }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { replica, drafts } = useWorkspace();
   const [mode, setMode] = useState<"view" | "edit" | "remove">(
-    drafts.has(getPaymentDraftKey(order, payment)) ? "edit" : "view",
+    drafts.has(getPaymentDraftKey(payment.id)) ? "edit" : "view",
   );
   const removal = useMutation({
     mutationFn: () =>
@@ -29,7 +29,7 @@ export function PaymentRow({ order, payment }: { order: Order; payment: Payment 
   const date = formatter.formatDate(payment.paymentDate);
 
   if (mode === "edit")
-    return <PaymentForm order={order} payment={payment} onClose={() => setMode("view")} />;
+    return <EditPaymentForm order={order} id={payment.id} onClose={() => setMode("view")} />;
   return (
     <div className="flex items-center rounded-card border bg-background py-1 pr-1 pl-3">
       <span className="flex-1">{date}</span>

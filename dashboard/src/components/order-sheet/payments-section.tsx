@@ -14,14 +14,14 @@ import { PaymentBadge } from "../orders/payment-badge";
 import { Button } from "../ui/button";
 import { DetailRow } from "../ui/detail-row";
 import { SheetSection } from "../ui/sheet";
-import { getPaymentDraftKey, PaymentForm } from "./payment-form";
+import { getPaymentDraftKey, NewPaymentForm } from "./payment-form";
 import { PaymentRow } from "./payment-row";
 
 export function PaymentsSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { drafts } = useWorkspace();
-  const [isAdding, setIsAdding] = useState(drafts.has(getPaymentDraftKey(order)));
+  const [isAdding, setIsAdding] = useState(drafts.has(getPaymentDraftKey(order.id)));
   const renderAmount = (amount: number): ReactNode => (
     <span className="font-mono">
       {formatter.formatMoney(amount, order.pricingSettings.currency)}
@@ -49,7 +49,7 @@ export function PaymentsSection({ order }: { order: Order }): ReactNode {
         <DetailRow
           isTotal
           label={
-            <span className="flex flex-wrap items-baseline gap-x-2.5">
+            <span className="flex flex-wrap items-center gap-x-2.5">
               {t("order.balance")}
               <PaymentBadge order={order} />
             </span>
@@ -58,7 +58,7 @@ export function PaymentsSection({ order }: { order: Order }): ReactNode {
           {renderAmount(calculateBalance(order))}
         </DetailRow>
       </dl>
-      {isAdding && <PaymentForm order={order} onClose={() => setIsAdding(false)} />}
+      {isAdding && <NewPaymentForm order={order} onClose={() => setIsAdding(false)} />}
       {!isAdding && order.payments.length < MAX_PAYMENT_COUNT && (
         <Button icon={Plus} onClick={() => setIsAdding(true)}>
           {t("payments.add")}

@@ -67,7 +67,7 @@ export function DeadlineLabel({ order, today }: { order: Order; today: string })
     <span
       title={date}
       className={clsx(
-        "inline-flex items-center gap-1.5 text-xs whitespace-nowrap",
+        "inline-flex items-center gap-1.5 align-middle text-xs whitespace-nowrap",
         isOverdue && "font-medium text-danger",
         !isOverdue && (isNear ? "text-foreground" : "text-muted"),
       )}

@@ -33,7 +33,7 @@ export interface Column<T> {
 export function getColumnClasses<T>({ kind, minTableWidth }: Column<T>): string {
   return clsx(
     "px-3 first:pl-4",
-    kind === "primary" ? "w-full max-w-0 min-w-32" : "whitespace-nowrap",
+    kind === "primary" ? "w-full max-w-0 min-w-32 @5xl:w-1/4" : "whitespace-nowrap",
     kind === "amount" ? "text-right" : "text-left",
     minTableWidth && VISIBILITY_CLASSES[minTableWidth],
   );

@@ -83,7 +83,7 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
                     {column.renderCell(row)}
                   </td>
                 ))}
-                <td className="pr-2 @max-lg:pr-0">
+                <td className="w-px px-2 @max-lg:px-0">
                   <IconButton icon={rowAction.icon} label={rowAction.getLabel(row)} />
                 </td>
               </tr>

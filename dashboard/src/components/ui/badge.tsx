@@ -8,7 +8,7 @@ export function Badge({ tone, children }: { tone: Tone; children: ReactNode }): 
   return (
     <span
       className={clsx(
-        "inline-flex shrink-0 items-center gap-1.5 rounded-control px-2 py-0.5",
+        "inline-flex shrink-0 items-center gap-1.5 rounded-control px-2 py-0.5 align-middle",
         "font-sans text-xs font-medium whitespace-nowrap",
         getTintClasses(tone),
       )}

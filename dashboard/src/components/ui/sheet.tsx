@@ -30,6 +30,12 @@ export function Sheet({ title, description, onClose, footer, children }: SheetPr
         <Dialog.Overlay className="fixed inset-0 z-30 bg-backdrop motion-safe:animate-fade-in" />
         <Dialog.Content
           {...focusHandlers}
+          onOpenAutoFocus={(event) => {
+            focusHandlers.onOpenAutoFocus();
+            // The first control is Close, which is no place to start reading.
+            event.preventDefault();
+            (event.target as HTMLElement).focus();
+          }}
           onInteractOutside={ignoreToastInteraction}
           className="fixed inset-y-0 right-0 z-30 flex w-full max-w-xl flex-col bg-card outline-none motion-safe:animate-slide-in sm:border-l"
         >

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
 interface FocusHandlers {
-  onOpenAutoFocus(event: Event): void;
+  onOpenAutoFocus(): void;
   onCloseAutoFocus(event: Event): void;
 }
 

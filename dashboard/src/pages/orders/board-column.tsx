@@ -29,7 +29,7 @@ export function BoardColumn({ status, orders, renderCard }: BoardColumnProps): R
       ref={setNodeRef}
       aria-label={t(`shared.status.${status}`)}
       className={clsx(
-        "flex h-[calc(100dvh-11rem)] min-h-80 min-w-0 flex-1 flex-col rounded-card border bg-background",
+        "flex h-[calc(100dvh-11rem)] min-h-80 min-w-0 flex-1 snap-start flex-col rounded-card border bg-background",
         "max-lg:h-[calc(100dvh-13.5rem)] max-md:min-w-[min(19rem,85%)] max-sm:h-[calc(100dvh-17rem)]",
         isOver && "border-primary outline outline-primary",
       )}

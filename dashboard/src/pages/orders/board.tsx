@@ -9,6 +9,7 @@ import {
   useSensors,
 } from "@dnd-kit/core";
 import { type Order, ORDER_STATUSES, type OrderStatus } from "@layerworth/core/orders/order";
+import { clsx } from "clsx";
 import { type ReactNode, useState } from "react";
 
 import { useOrderMoves } from "../../components/orders/use-order-moves";
@@ -49,7 +50,12 @@ export function Board({ ordersByStatus }: { ordersByStatus: OrdersByStatus }): R
         setDraggedOrder(null);
       }}
     >
-      <div className="relative flex gap-3 max-md:-mx-4 max-md:overflow-x-auto max-md:px-4 md:gap-4">
+      <div
+        className={clsx(
+          "relative flex scroll-px-4 gap-3 max-md:-mx-4 max-md:overflow-x-auto max-md:px-4 md:gap-4",
+          !draggedOrder && "snap-x snap-mandatory",
+        )}
+      >
         {ORDER_STATUSES.map((status) => (
           <BoardColumn
             key={status}

@@ -21,7 +21,7 @@ export function OrderCard({ order, title, menu }: OrderCardProps): ReactNode {
   const formatter = useFormatter();
   const today = useToday();
   const printMinutes = order.jobs.reduce((total, job) => total + calculateTotalMinutes(job), 0);
-  const isOwedNothing = order.status === "open" && getPaymentStatus(order) === "unpaid";
+  const isUnpaidQuote = order.status === "open" && getPaymentStatus(order) === "unpaid";
 
   return (
     <article className="relative rounded-card border bg-card p-3 transition-colors hover:border-input-border">
@@ -39,7 +39,7 @@ export function OrderCard({ order, title, menu }: OrderCardProps): ReactNode {
         <span className="flex-1 font-mono text-xs whitespace-nowrap text-muted">
           {formatter.formatDuration(printMinutes)}
         </span>
-        {!isOwedNothing && <PaymentBadge order={order} />}
+        {!isUnpaidQuote && <PaymentBadge order={order} />}
       </div>
       <div className="mt-2.5 flex flex-wrap items-center justify-between gap-x-3 border-t pt-2.5">
         {order.completedAt === null ? (

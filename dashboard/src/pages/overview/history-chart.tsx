@@ -60,6 +60,7 @@ export function HistoryChart({ history, currency }: HistoryProps): ReactNode {
       width="100%"
       height="100%"
       data={history}
+      margin={{ top: 10, right: 8, left: 4 }}
       barGap={2}
       barCategoryGap="20%"
       aria-label={t("overview.history")}
@@ -83,17 +84,17 @@ export function HistoryChart({ history, currency }: HistoryProps): ReactNode {
       <XAxis
         {...AXIS_PROPS}
         dataKey="month"
+        interval="equidistantPreserveEnd"
         tickFormatter={(month: string) => formatter.formatMonthName(month, "short")}
       />
       <YAxis
         {...AXIS_PROPS}
         width="auto"
-        className="font-mono"
         tickFormatter={(amount: number) => axisFormat.format(amount)}
       />
       <Tooltip
         isAnimationActive={false}
-        cursor={{ fill: "var(--colour-raised)" }}
+        cursor={{ fill: "var(--colour-raised)", stroke: "none" }}
         content={({ payload: [entry] }) =>
           entry && <MonthTooltip metrics={entry.payload} currency={currency} />
         }
