@@ -57,6 +57,19 @@ export type CatalogValues = { name: string } & Partial<
   PrinterFields & HardwareItemFields & Omit<MaterialFields, "stockedGrams"> & { gramsLeft: number }
 >;
 
+export const FIELD_UNITS: Partial<Record<ColumnField, string>> = {
+  lifeHours: "h",
+  nozzleLifeHours: "h",
+  powerW: "W",
+  purgeGramsPerChange: "g",
+  densityGcm3: "g/cm³",
+  diameterMm: "mm",
+  gramsLeft: "g",
+  spoolWeight: "g",
+  listWeight: "g",
+  usedGrams: "g",
+};
+
 /** Returns the fields that a column can be mapped to, in the order in which they are offered. */
 export function listTargetFields(target: ImportTarget): readonly ColumnField[] {
   if (target !== "mixed") return [...VALUE_FIELDS[target], ...SOURCE_FIELDS[target]];

@@ -3,6 +3,7 @@ import type { ImportTarget } from "./fields";
 import type { Mapping } from "./mapping/column-mapping";
 import { findHeaderRow } from "./mapping/header-row";
 import { suggestMapping } from "./mapping/suggest-mapping";
+import { suggestTarget } from "./mapping/suggest-target";
 import { createTable, type Table } from "./mapping/table";
 import type { Sheet } from "./workbook/sheet";
 
@@ -32,6 +33,12 @@ export function suggestSetup(
 export function changeTarget(setup: ImportSetup, target: ImportTarget): ImportSetup {
   if (target === setup.target) return setup;
   return { ...setup, target, mapping: suggestMapping(setup.table, target) };
+}
+
+/** Like `suggestSetup`, but switches to the target that the sheet's content calls for. */
+export function suggestSetupAndTarget(sheet: Sheet, defaultTarget: ImportTarget): ImportSetup {
+  const setup = suggestSetup(sheet, defaultTarget);
+  return changeTarget(setup, suggestTarget(setup.table, sheet.name, defaultTarget));
 }
 
 /** Picks the sheet whose headers suit `target` best, so that a cover sheet or notes are passed over. */

@@ -1,7 +1,9 @@
+import { isMoneyField } from "../catalog-import/cells/number-fields";
 import {
   CATALOG_COLLECTIONS,
   type CatalogCollection,
   type CatalogValues,
+  FIELD_UNITS,
   VALUE_FIELDS,
   type ValueField,
 } from "../catalog-import/fields";
@@ -19,22 +21,9 @@ const FIELDS = [
 ];
 
 function createHeader(field: ValueField, currency: string, text: CoreTranslations): string {
-  const units: Partial<Record<ValueField, string>> = {
-    pricePerKg: currency,
-    densityGcm3: "g/cm³",
-    diameterMm: "mm",
-    gramsLeft: "g",
-    unitCost: currency,
-    purchasePrice: currency,
-    lifeHours: "h",
-    powerW: "W",
-    nozzleCost: currency,
-    nozzleLifeHours: "h",
-    maintPerHour: currency,
-    purgeGramsPerChange: "g",
-  };
+  const unit = isMoneyField(field) ? currency : FIELD_UNITS[field];
   const label = getFieldLabel(field, text);
-  return units[field] === undefined ? label : `${label} (${units[field]})`;
+  return unit === undefined ? label : `${label} (${unit})`;
 }
 
 function listValues(records: RecordLists, collection: CatalogCollection): CatalogValues[] {

@@ -104,6 +104,10 @@ export function isNumberField(field: ColumnField): field is NumberFieldName {
   return field in NUMBER_FIELDS;
 }
 
+export function isMoneyField(field: ColumnField): boolean {
+  return isNumberField(field) && NUMBER_FIELDS[field].isMoney;
+}
+
 /** Returns the factor of the longest unit that `header` names, or null when it names none. */
 export function findHeaderFactor(header: string, units: UnitTable): number | null {
   const words = splitWords(header);

@@ -1,6 +1,6 @@
 import { CORE_TRANSLATIONS } from "../../i18n/core-translations";
 import { removeCurrencyMark } from "../cells/currency-marks";
-import { isNumberField, NUMBER_FIELDS } from "../cells/number-fields";
+import { isMoneyField, isNumberField, NUMBER_FIELDS } from "../cells/number-fields";
 import { createKeyword, listKeywords, splitWords } from "../cells/words";
 import type { ColumnField } from "../fields";
 import { getFieldLabel } from "./field-labels";
@@ -59,7 +59,7 @@ export function matchHeader(header: string): HeaderMatches {
     words.filter((word) => !index.qualifiers.has(word)),
     index,
   )
-    .filter(([field]) => isNumberField(field) && NUMBER_FIELDS[field].isMoney)
+    .filter(([field]) => isMoneyField(field))
     .map(([field, rank]): [ColumnField, number] => [field, rank + QUALIFIED_RANK_OFFSET]);
   return new Map([...qualifiedMatches, ...listMatches(words, index)]);
 }

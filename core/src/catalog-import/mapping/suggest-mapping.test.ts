@@ -1,6 +1,6 @@
 import { buildXlsx, readSetup } from "../../../test/spreadsheet-files";
 import { assignField, findMissingField } from "./column-mapping";
-import { suggestTarget } from "./suggest-mapping";
+import { suggestTarget } from "./suggest-target";
 import { getColumnLetter } from "./table";
 
 async function listFields(text, target) {
@@ -90,10 +90,13 @@ it.each([
   ["Type;Name\nPrinter;A\nHardware;B", "printers", "mixed"],
   ["Type;Name\nResin;A\nFDM;B", "printers", "printers"],
   ["Type;Name\nPLA;A\nResin;B", "materials", "materials"],
+  ["Type;Name;Price\nPLA;A;1\nPETG;B;1", "mixed", "materials"],
+  ["Name;Price;Watts\nA;1;95", "mixed", "printers"],
+  ["Name;Price\nA;1", "mixed", "mixed"],
 ])("suggests a target for %j opened from %s", async (text, defaultTarget, expected) => {
-  const { table } = await readSetup(text, defaultTarget);
+  const { table, sheet } = await readSetup(text, defaultTarget);
 
-  expect(suggestTarget(table, defaultTarget)).toBe(expected);
+  expect(suggestTarget(table, sheet.name, defaultTarget)).toBe(expected);
 });
 
 it.each([

@@ -99,15 +99,3 @@ export function suggestMapping(table: Table, target: ImportTarget): Mapping {
   const fields = [...listTargetFields(target), "price", "purchasePrice", "unitCost"] as const;
   return resolveBrand(resolveName(resolvePrice(matchColumns(table, fields), target)), table);
 }
-
-/** Returns "mixed" when a column routes rows to other collections, and otherwise `defaultTarget`. */
-export function suggestTarget(table: Table, defaultTarget: ImportTarget): ImportTarget {
-  if (suggestSpoolmanMapping(table) !== null) return "materials";
-  const categoryIndex = findColumnIndex(matchColumns(table, ["category"]), "category");
-  if (categoryIndex === undefined) return defaultTarget;
-  const texts = [...new Set(table.rows.map((row) => getCellText(row[categoryIndex])))];
-  // "Resin" in a list of printers is a technology, and "Filament" in one of materials no category.
-  const categories = texts.filter((text) => findTechnology(text) === null).map(findCategory);
-  const isMixed = categories.some((category) => category !== null && category !== defaultTarget);
-  return isMixed ? "mixed" : defaultTarget;
-}

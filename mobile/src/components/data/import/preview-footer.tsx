@@ -1,0 +1,55 @@
+import type { ImportCounts } from "@layerworth/core/catalog-import/plan/plan-import";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import type { Action } from "@/hooks/use-action";
+import { useFormatter } from "@/i18n/locale-provider";
+
+import type { ImportScope } from "./use-import-action";
+
+interface PreviewFooterProps {
+  counts: ImportCounts;
+  hasOpenQuestion: boolean;
+  importAction: Action<[ImportScope]>;
+}
+
+export function PreviewFooter({
+  counts,
+  hasOpenQuestion,
+  importAction,
+}: PreviewFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { run, isRunning } = importAction;
+  const freeCount = counts.create + counts.update;
+  const totalCount = freeCount + counts.locked;
+  const describeCount = (count: number): { count: number; number: string } => ({
+    count,
+    number: formatter.formatNumber(count),
+  });
+
+  if (hasOpenQuestion || totalCount === 0) {
+    const label = t(hasOpenQuestion ? "data.import.answerFirst" : "data.import.nothingToImport");
+    return <Button label={label} isDisabled onPress={() => undefined} />;
+  }
+  return (
+    <>
+      <Button
+        icon={counts.locked > 0 ? Lock : undefined}
+        label={t("data.import.importAll", describeCount(totalCount))}
+        isLoading={isRunning}
+        onPress={() => run("allRows")}
+      />
+      {counts.locked > 0 && freeCount > 0 && (
+        <Button
+          variant="secondary"
+          label={t("data.import.importFree", describeCount(freeCount))}
+          isDisabled={isRunning}
+          onPress={() => run("freeRows")}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { countImport, type ImportPlan } from "@layerworth/core/catalog-import/plan/plan-import";
+import { SPACING } from "@layerworth/core/theme/tokens";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/layout/screen";
+import { Button } from "@/components/ui/button";
+import { SectionLabel } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Stack } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { useFormatter } from "@/i18n/locale-provider";
+import { useRootNavigation } from "@/navigation/routes";
+
+import { type Count, CountStrip } from "../count-strip";
+import { RowList } from "./row-list";
+
+export function SummaryStep({
+  fileName,
+  plan,
+}: {
+  fileName: string;
+  plan: ImportPlan;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useRootNavigation();
+  const counts = countImport(plan);
+  const importedCount = counts.create + counts.update;
+  const omittedRows = useMemo(
+    () => [...plan.invalidRows, ...plan.items.filter((item) => item.isLocked)],
+    [plan],
+  );
+  const otherCounts: Count[] = [
+    { label: t("data.import.action.unchanged"), value: counts.unchanged },
+    { label: t("data.import.invalid"), value: counts.invalid, tone: "danger" },
+    { label: t("common.locked"), value: counts.locked, tone: "warning" },
+  ];
+
+  return (
+    <Screen
+      title={t("data.import.title")}
+      subtitle={fileName}
+      exit="close"
+      isScrollable={false}
+      footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}
+    >
+      <RowList
+        data={omittedRows}
+        ListHeaderComponent={
+          <Stack gap="lg" style={{ marginBottom: SPACING.md }}>
+            <Stack align="center" style={{ marginVertical: SPACING.lg }}>
+              <IconTile icon={CircleCheck} tone="success" size={64} />
+              <Text role="heading" variant="heading" align="center" aria-live="polite">
+                {t("data.import.imported", {
+                  count: importedCount,
+                  number: formatter.formatNumber(importedCount),
+                })}
+              </Text>
+            </Stack>
+            <CountStrip
+              counts={[
+                { label: t("data.import.added"), value: counts.create, tone: "success" },
+                { label: t("data.import.updated"), value: counts.update, tone: "primary" },
+                ...otherCounts.filter(({ value }) => value > 0),
+              ]}
+            />
+            {omittedRows.length > 0 && (
+              <Stack gap="xs">
+                <SectionLabel>{t("data.import.notImported")}</SectionLabel>
+                <Text tone="neutral">{t("data.import.notImportedHint")}</Text>
+              </Stack>
+            )}
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}
