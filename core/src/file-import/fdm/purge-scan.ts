@@ -6,8 +6,8 @@ import { type ImportOptions, WorkScheduler } from "../work-scheduler";
 import { applyTally } from "./purge/apply-tally";
 import { ExtrusionTally } from "./purge/extrusion-tally";
 import { LineAssembler } from "./purge/line-assembler";
-import type { ToolpathLocation } from "./purge/scan-plan";
-import { ToolpathScanner } from "./purge/toolpath-scanner";
+import type { ScanPlan, ToolpathLocation } from "./purge/scan-plan";
+import { type SkippedRole, ToolpathScanner } from "./purge/toolpath-scanner";
 
 const CHUNK_BYTES = 64 * 1024;
 
@@ -35,15 +35,19 @@ async function createToolpathStreamer(
   };
 }
 
+/** Purge is either the tower's moves, or what the objects' moves leave of the stated grams. */
+function selectSkippedRole({ summary, settings }: ScanPlan): SkippedRole {
+  if (summary.missingUsage !== null) return null;
+  return settings.hasLoadMovesInTower ? "tower" : "object";
+}
+
 async function scanPlate(
   { scanPlan, ...plate }: SlicedPlate,
   streamToolpath: ToolpathStreamer,
 ): Promise<SlicedPlate> {
   if (scanPlan === undefined) return plate;
-  const measuresObjects =
-    scanPlan.summary.missingUsage !== null || scanPlan.settings.hasLoadMovesInTower;
   const tally = new ExtrusionTally(scanPlan);
-  const scanner = new ToolpathScanner(tally, measuresObjects);
+  const scanner = new ToolpathScanner(tally, selectSkippedRole(scanPlan));
   const assembler = new LineAssembler((lines) => scanner.scanLines(lines));
   await streamToolpath(scanPlan.location, (chunk) => assembler.push(chunk));
   assembler.flush();

@@ -17,7 +17,7 @@ export interface Marker {
 
 /**
  * The starts of the comments that the scan acts on. The first match wins.
- * A marker that can follow object moves must contain a "T", because the scan skips to that byte.
+ * A marker that changes the role or the tool must contain a "T", because the scan skips to that byte.
  */
 const MARKER_KINDS_BY_PREFIX: [string, MarkerKind][] = [
   ["LAYER_CHANGE", "layer"],

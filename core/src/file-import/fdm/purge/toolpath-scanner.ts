@@ -9,6 +9,8 @@ const RELATIVE_EXTRUSION_CODE = 83;
 const SET_POSITION_CODE = 92;
 const LAST_MOVE_CODE = 3;
 
+export type SkippedRole = "object" | "tower" | null;
+
 /** Interprets G-code, one block of whole lines at a time, and reports to an `ExtrusionTally`. */
 export class ToolpathScanner {
   private isRelative = false;
@@ -20,10 +22,10 @@ export class ToolpathScanner {
   private extrusionCursor = new ByteCursor(this.bytes, E);
   private commentCursor = new ByteCursor(this.bytes, SEMICOLON);
 
-  /** Without `measuresObjects`, the scan skips the objects' moves, which are most of a file. */
+  /** The scan jumps over the moves of `skippedRole`, whose sum then stays incomplete. */
   constructor(
     private readonly tally: ExtrusionTally,
-    private readonly measuresObjects: boolean,
+    private readonly skippedRole: SkippedRole,
   ) {}
 
   /** `bytes` must end with a line feed. */
@@ -34,7 +36,7 @@ export class ToolpathScanner {
     let canSkip = this.canSkipMoves();
     for (let start = 0; start < bytes.length;) {
       if (canSkip) {
-        // Tool commands and the markers that end an object section all contain a "T".
+        // Tool commands and the markers that end a section all contain a "T".
         const index = bytes.indexOf(T, start);
         if (index === -1) return;
         start = bytes.lastIndexOf(LINE_FEED, index) + 1;
@@ -52,7 +54,7 @@ export class ToolpathScanner {
   }
 
   private canSkipMoves(): boolean {
-    if (this.measuresObjects || this.isInTower || this.isInFlush) return false;
+    if (this.isInFlush || this.skippedRole !== (this.isInTower ? "tower" : "object")) return false;
     return this.isRelative && this.tally.hasReachedFirstLayer;
   }
 
