@@ -54,7 +54,7 @@ class Migration(migrations.Migration):
                         ),
                         name="account_email_lower_case",
                     )
-                ],
+                ]
             },
         ),
         migrations.CreateModel(
