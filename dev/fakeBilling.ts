@@ -2,17 +2,24 @@ import {
   type Entitlement,
   FREE_ENTITLEMENT,
   type Product,
+  type Subscription,
 } from "@layerworth/core/entitlements/entitlement";
 
-import { type Billing, BillingError, type StoreProduct } from "@/services/billing";
+import {
+  type Billing,
+  BillingError,
+  type BillingErrorCode,
+  type StoreProduct,
+} from "@/services/billing";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-const DAYS_BY_PRODUCT = { monthly: 30, yearly: 365 };
+const DAYS_BY_SUBSCRIPTION = { monthly: 30, yearly: 365 };
+const GRACE_PERIOD_DAYS = 16;
 
 const SAMPLE_PRODUCTS: StoreProduct[] = [
-  { product: "monthly", displayPrice: "$6.99", price: 6.99 },
-  { product: "yearly", displayPrice: "$49.99", price: 49.99 },
-  { product: "lifetime", displayPrice: "$129.00", price: 129 },
+  { product: "monthly", displayPrice: "$6.99", price: 6.99, currencyCode: "USD" },
+  { product: "yearly", displayPrice: "$49.99", price: 49.99, currencyCode: "USD" },
+  { product: "lifetime", displayPrice: "$129.00", price: 129, currencyCode: "USD" },
 ];
 
 export const BILLING_SCENARIOS = [
@@ -20,27 +27,61 @@ export const BILLING_SCENARIOS = [
   "monthly",
   "yearly",
   "lifetime",
+  "monthlyOnGooglePlay",
+  "cancelledSubscription",
+  "gracePeriod",
   "expired",
+  "lifetimeWithSubscription",
   "lifetimeBoughtElsewhere",
   "cancelledPurchase",
   "pendingPurchase",
   "refusedPurchase",
+  "unansweredPurchase",
   "storeUnavailable",
+  "storeUnresponsive",
 ] as const;
 
 export type BillingScenario = (typeof BILLING_SCENARIOS)[number];
 
 export interface FakeBilling extends Billing {
+  /** Notifies the app, as a store does. After "pendingPurchase", a product approves the purchase. */
   setScenario(scenario: BillingScenario): void;
 }
 
-const PURCHASE_ERRORS: Partial<Record<BillingScenario, BillingError>> = {
-  cancelledPurchase: new BillingError("cancelled", "scenario cancelledPurchase"),
-  pendingPurchase: new BillingError("pending", "scenario pendingPurchase"),
-  refusedPurchase: new BillingError("refused", "scenario refusedPurchase"),
+const PURCHASE_ERROR_CODES: Partial<Record<BillingScenario, BillingErrorCode>> = {
+  cancelledPurchase: "cancelled",
+  pendingPurchase: "pending",
+  refusedPurchase: "refused",
 };
 
-/** A store that keeps its state in memory. A successful purchase switches to that scenario. */
+function createEntitlement(scenario: BillingScenario, now: Date): Entitlement {
+  const getTimestamp = (dayOffset: number): string =>
+    new Date(now.getTime() + dayOffset * MILLISECONDS_PER_DAY).toISOString();
+  const createSubscription = (product: Subscription): Entitlement => ({
+    pro: true,
+    product,
+    expiresAt: getTimestamp(DAYS_BY_SUBSCRIPTION[product]),
+    renewalProduct: product,
+  });
+
+  const entitlements: Partial<Record<BillingScenario, Entitlement>> = {
+    monthly: createSubscription("monthly"),
+    yearly: createSubscription("yearly"),
+    lifetime: { pro: true, product: "lifetime" },
+    monthlyOnGooglePlay: { pro: true, product: "monthly", renewalProduct: "monthly" },
+    cancelledSubscription: { ...createSubscription("monthly"), renewalProduct: undefined },
+    gracePeriod: {
+      ...createSubscription("monthly"),
+      expiresAt: getTimestamp(GRACE_PERIOD_DAYS),
+      hasPaymentProblem: true,
+    },
+    expired: { pro: false, product: "monthly", expiresAt: getTimestamp(-1) },
+    lifetimeWithSubscription: { pro: true, product: "lifetime", renewalProduct: "monthly" },
+  };
+  return entitlements[scenario] ?? FREE_ENTITLEMENT;
+}
+
+/** A store that keeps its state in memory. */
 export function createFakeBilling(
   initialScenario: BillingScenario = "free",
   getCurrentTime: () => Date = () => new Date(),
@@ -48,32 +89,28 @@ export function createFakeBilling(
   let scenario = initialScenario;
   const listeners = new Set<() => void>();
 
-  function getTimestamp(dayOffset: number): string {
-    return new Date(getCurrentTime().getTime() + dayOffset * MILLISECONDS_PER_DAY).toISOString();
+  function waitForScenarioChange(): Promise<void> {
+    return new Promise((resolve) => listeners.add(resolve));
   }
 
-  function assertAvailable(): void {
+  async function connectToStore(): Promise<void> {
+    if (scenario === "storeUnresponsive") await waitForScenarioChange();
     if (scenario === "storeUnavailable") {
-      throw new BillingError("unavailable", "scenario storeUnavailable");
+      throw new BillingError("unavailable", `scenario ${scenario}`);
     }
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    assertAvailable();
-    if (scenario === "lifetime") return { pro: true, product: scenario };
-    if (scenario === "monthly" || scenario === "yearly") {
-      return { pro: true, product: scenario, expiresAt: getTimestamp(DAYS_BY_PRODUCT[scenario]) };
-    }
-    if (scenario === "expired")
-      return { pro: false, product: "monthly", expiresAt: getTimestamp(-1) };
-    return FREE_ENTITLEMENT;
+    await connectToStore();
+    return createEntitlement(scenario, getCurrentTime());
   }
 
   async function purchase(product: Product): Promise<Entitlement> {
-    assertAvailable();
-    const error = PURCHASE_ERRORS[scenario];
-    if (error) throw error;
-    scenario = product;
+    if (scenario === "unansweredPurchase") await waitForScenarioChange();
+    const { renewalProduct } = await getEntitlement();
+    const errorCode = PURCHASE_ERROR_CODES[scenario];
+    if (errorCode) throw new BillingError(errorCode, `scenario ${scenario}`);
+    scenario = product === "lifetime" && renewalProduct ? "lifetimeWithSubscription" : product;
     return getEntitlement();
   }
 
@@ -82,7 +119,7 @@ export function createFakeBilling(
     getEntitlement,
     purchase,
     listProducts: async () => {
-      assertAvailable();
+      await connectToStore();
       return SAMPLE_PRODUCTS;
     },
     restore: async () => {

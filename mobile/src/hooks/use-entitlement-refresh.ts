@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { createTaskQueue } from "@layerworth/core/storage/task-queue";
+import { useCallback, useEffect, useState } from "react";
 
 import { useServices } from "@/services/services-context";
 import { refreshEntitlement } from "@/store/entitlement-refresh";
@@ -8,12 +9,15 @@ import { useForegroundEffect } from "./use-foreground-effect";
 
 /** Keeps the cached entitlement in step with the store. */
 export function useEntitlementRefresh(): void {
-  const { billing } = useServices();
+  const services = useServices();
   const { entitlement } = useStores();
-
-  useForegroundEffect(() => void refreshEntitlement(billing, entitlement));
-  useEffect(
-    () => billing.subscribeToChanges(() => void refreshEntitlement(billing, entitlement)),
-    [billing, entitlement],
+  // Refreshes run in sequence, so that an older report never displaces a newer one.
+  const [enqueue] = useState(createTaskQueue);
+  const enqueueRefresh = useCallback(
+    () => void enqueue(() => refreshEntitlement(services, entitlement)),
+    [enqueue, services, entitlement],
   );
+
+  useForegroundEffect(enqueueRefresh);
+  useEffect(() => services.billing.subscribeToChanges(enqueueRefresh), [services, enqueueRefresh]);
 }

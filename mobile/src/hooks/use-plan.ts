@@ -1,24 +1,24 @@
 import { isProActive } from "@layerworth/core/entitlements/entitlement";
 import type { PaywallReason, PlanState } from "@layerworth/core/entitlements/limits";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
 
 import { useResultRequest } from "@/navigation/screen-results";
 import { useServices } from "@/services/services-context";
 import { useRecordLists, useStoredValue, useStores } from "@/store/stores-context";
 
-import { useForegroundEffect } from "./use-foreground-effect";
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
 
 export function useIsPro(): boolean {
   const { getCurrentTime } = useServices();
   const entitlement = useStoredValue(useStores().entitlement);
   // A plan can expire while the app is in the background and the store is unreachable.
-  const [expiredEntitlement, setExpiredEntitlement] = useState<typeof entitlement | null>(null);
-  useForegroundEffect(() => {
-    if (entitlement.pro && !isProActive(entitlement, getCurrentTime())) {
-      setExpiredEntitlement(entitlement);
-    }
-  });
-  return entitlement !== expiredEntitlement && isProActive(entitlement, getCurrentTime());
+  return useSyncExternalStore(subscribeToAppState, () =>
+    isProActive(entitlement, getCurrentTime()),
+  );
 }
 
 export function usePlan(): PlanState {

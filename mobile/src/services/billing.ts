@@ -6,6 +6,8 @@ export interface StoreProduct {
   displayPrice: string;
   /** The same price as a number, for comparing the plans. */
   price: number;
+  /** ISO 4217. */
+  currencyCode: string;
 }
 
 export type BillingErrorCode = "unavailable" | "refused" | "cancelled" | "pending";
@@ -14,8 +16,9 @@ export class BillingError extends Error {
   constructor(
     readonly code: BillingErrorCode,
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
     this.name = "BillingError";
   }
 }
@@ -24,8 +27,10 @@ export class BillingError extends Error {
 export interface Billing {
   /** The store's page on which the owner changes or cancels a subscription. */
   manageSubscriptionUrl: string;
+  /** Resolves with at least one product, in the order of `PRODUCTS`. */
   listProducts(): Promise<StoreProduct[]>;
   getEntitlement(): Promise<Entitlement>;
+  /** A subscription replaces the current one. A lifetime plan leaves it running. */
   purchase(product: Product): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   /** Reports renewals and approved pending purchases. Returns the function that unsubscribes. */

@@ -1,18 +1,20 @@
-import type { Entitlement } from "@layerworth/core/entitlements/entitlement";
+import { type Entitlement, mergeEntitlement } from "@layerworth/core/entitlements/entitlement";
 import type { StoredValue } from "@layerworth/core/storage/stored-value";
 
-import type { Billing } from "@/services/billing";
+import type { Services } from "@/services/services";
 
 /** When the store is unreachable, the app runs on its cached entitlement. */
 export async function refreshEntitlement(
-  billing: Billing,
+  { billing, getCurrentTime }: Pick<Services, "billing" | "getCurrentTime">,
   cache: StoredValue<Entitlement>,
 ): Promise<void> {
   const cachedAtStart = cache.getValue();
   try {
-    const entitlement = await billing.getEntitlement();
-    // A purchase that was cached meanwhile is newer than this answer.
-    await cache.updateValue((cached) => (cached === cachedAtStart ? entitlement : cached));
+    const reported = await billing.getEntitlement();
+    // A purchase that was cached meanwhile is newer than this report.
+    await cache.updateValue((cached) =>
+      cached === cachedAtStart ? mergeEntitlement(cached, reported, getCurrentTime()) : cached,
+    );
   } catch {
     // The next foreground tries again.
   }
