@@ -1,4 +1,5 @@
 import { NOW } from "@layerworth/core/test/builders";
+import { expect } from "@playwright/test";
 
 import { createDemoRecords } from "../../dev/demo-data";
 import { defineScene } from "../support/phone-screenshots";
@@ -86,4 +87,7 @@ defineScene("order form", async ({ phone, t, capture }) => {
   await capture("order-form-loss", FULL_LENGTH);
   await phone.press(t("orders.deadline.label"));
   await capture("order-form-deadline");
+  await phone.page.getByText("25", { exact: true }).filter({ visible: true }).first().click();
+  await phone.press(t("common.done"));
+  await expect(phone.find(t("orders.deadline.label"))).toContainText("25");
 });

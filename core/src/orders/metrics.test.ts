@@ -3,7 +3,12 @@ import fc from "fast-check";
 import { quoteInputArbitrary } from "../../test/arbitraries";
 import { buildOrder, buildPricingSettings } from "../../test/builders";
 import { sumDecimals } from "../money/decimal";
-import { calculateMonthlyHistory, calculateMonthMetrics } from "./metrics";
+import {
+  calculateMargin,
+  calculateMonthlyHistory,
+  calculateMonthMetrics,
+  sumHistory,
+} from "./metrics";
 
 /** `localTime` has no offset, so it is read in the device's time zone. */
 function buildDoneOrder(price: number, localTime = "2027-03-15T12:00") {
@@ -113,5 +118,26 @@ describe("calculateMonthlyHistory", () => {
     );
 
     expect(revenues).toEqual([2, 0, 0, 0, 0, 0, 0, 0, 3, 0, 0, 4]);
+  });
+});
+
+it("sums a history without floating-point error", () => {
+  const orders = [buildDoneOrder(0.1, "2027-02-15T12:00"), buildDoneOrder(0.2)];
+
+  expect(sumHistory(calculateMonthlyHistory(orders, "2027-03", "USD")).revenue).toBe(0.3);
+});
+
+describe("calculateMargin", () => {
+  it("divides net profit by the revenue before tax", () => {
+    const pricingSettings = buildPricingSettings({ taxPct: 25 });
+    const order = buildOrder({ status: "done", priceOverride: 10, pricingSettings });
+
+    expect(calculateMargin(calculateMonthMetrics([order], "2027-03", "USD"))).toBe(0.75);
+  });
+
+  it("is null without revenue", () => {
+    expect(
+      calculateMargin(calculateMonthMetrics([buildDoneOrder(0)], "2027-03", "USD")),
+    ).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
-import { buildOrder, buildPricingSettings } from "../../test/builders";
+import { buildJob, buildOrder, buildPricingSettings } from "../../test/builders";
 import {
+  appendJob,
   applyOrderForm,
   getOrderFormValues,
   orderFormSchema,
@@ -27,4 +28,16 @@ it("requires a client", () => {
 
 it.each([NaN, -1, 101])("previews no quote for a discount of %d", (discountPct) => {
   expect(previewOrderQuote({ ...values, discountPct }, order.pricingSettings)).toBeNull();
+});
+
+describe("appendJob", () => {
+  it.each([
+    ["", "Menu stands", "Menu stands"],
+    ["Hooks", "Menu stands", "Hooks"],
+    ["", "x".repeat(201), ""],
+  ])("names an only job called %j after a valid title", (name, title, expectedName) => {
+    const [firstJob] = appendJob({ title, jobs: [buildJob({ name })] }, buildJob());
+
+    expect(firstJob?.name).toBe(expectedName);
+  });
 });

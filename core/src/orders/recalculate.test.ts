@@ -10,8 +10,8 @@ import {
   generateId,
 } from "../../test/builders";
 import { copyPrinterRates } from "./job-rates";
-import { priceOrder } from "./order-pricing";
-import { canRecalculateOrder, recalculateOrder } from "./recalculate";
+import { exceedsMaxTotal, priceOrder } from "./order-pricing";
+import { canRecalculateOrder, hasCurrentRates, recalculateOrder } from "./recalculate";
 
 const printer = buildPrinter({ maintPerHour: 1 });
 const material = buildMaterial({ pricePerKg: 20 });
@@ -84,4 +84,25 @@ describe("canRecalculateOrder", () => {
   it("allows new rates in the same currency after a payment", () => {
     expect(canRecalculateOrder({ ...order, payments }, buildRecordLists())).toBe(true);
   });
+});
+
+describe("hasCurrentRates", () => {
+  it("ignores the order of a record's keys", () => {
+    const { currency, ...otherSettings } = order.pricingSettings;
+    const reorderedOrder = { ...order, pricingSettings: { ...otherSettings, currency } };
+
+    expect(hasCurrentRates(reorderedOrder, buildRecordLists({ materials: [material] }))).toBe(true);
+  });
+
+  it("notices a change that leaves the price as it is", () => {
+    const workshop = buildRecordLists({ materials: [{ ...material, name: "Matte Black" }] });
+
+    expect(hasCurrentRates(order, workshop)).toBe(false);
+  });
+});
+
+it("notices valid fields that multiply to more than the maximum total", () => {
+  const hardwareLines = [{ itemId: item.id, name: item.name, unitCost: 1e9, qty: 1001 }];
+
+  expect(exceedsMaxTotal(buildOrder({ jobs: [buildJob({ hardwareLines })] }))).toBe(true);
 });

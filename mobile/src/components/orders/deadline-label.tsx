@@ -8,6 +8,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
@@ -35,9 +36,12 @@ export function DeadlineLabel({ order, today }: { order: Order; today: string })
   const formatter = useFormatter();
   const countdown = useCountdown(order, today);
   const tone = countdown?.tone ?? "neutral";
+  if (countdown?.tone === "danger") {
+    return <Badge tone="danger" icon={CircleAlert} label={countdown.text} />;
+  }
   return (
     <Row gap="xs" style={{ flexShrink: 1 }}>
-      <Icon icon={tone === "danger" ? CircleAlert : Calendar} tone={tone} size={14} />
+      <Icon icon={Calendar} tone={tone} size={14} />
       <Text variant={tone === "neutral" ? "caption" : "captionStrong"} tone={tone}>
         {countdown?.text ?? formatter.formatDate(order.deadline)}
       </Text>

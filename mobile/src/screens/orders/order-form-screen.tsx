@@ -59,7 +59,7 @@ function EditOrderForm({ orderId }: { orderId: string }): ReactElement {
     return recordStore.saveRecord("orders", order);
   }
 
-  const title = t("orders.orderNumber", { number: formatOrderNumber(initialOrder.number) });
+  const title = t("orders.form.editTitle", { number: formatOrderNumber(initialOrder.number) });
   return <OrderForm title={title} initialOrder={initialOrder} onSave={saveOrder} />;
 }
 

@@ -1,4 +1,5 @@
 import { getLocalMonth } from "@layerworth/core/orders/months";
+import { SPACING } from "@layerworth/core/theme/tokens";
 import Download from "lucide-react-native/icons/download";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { MonthSection } from "@/components/orders/report/month-section";
 import { PrinterQueueCard } from "@/components/orders/report/printer-queue-card";
 import { UnpaidCard } from "@/components/orders/report/unpaid-card";
 import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/use-today";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -31,6 +33,9 @@ export function OrderReportScreen({ navigation }: ScreenProps<"OrderReport">): R
     >
       <MonthSection {...selection} />
       <HistoryCard {...selection} />
+      <Text role="heading" variant="heading" style={{ marginTop: SPACING.md }}>
+        {t("orders.report.today")}
+      </Text>
       <UnpaidCard />
       <PrinterQueueCard />
     </Screen>

@@ -11,6 +11,7 @@ import { Screen } from "@/components/layout/screen";
 import { EmptyStage, NoMatchesInStatus } from "@/components/orders/list/empty-stage";
 import { MetricStrip } from "@/components/orders/list/metric-strip";
 import { OrderList } from "@/components/orders/list/order-list";
+import { useOrderCreated } from "@/components/orders/list/use-order-created";
 import { useOrderSearch } from "@/components/orders/list/use-order-search";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -48,6 +49,10 @@ function SegmentedOrders({ calculatorButton }: { calculatorButton: ReactElement 
   const today = useToday();
   const [status, setStatus] = useState<OrderStatus>("open");
   const [query, setQuery] = useState("");
+  useOrderCreated(() => {
+    setStatus("open");
+    setQuery("");
+  });
   const matches = useOrderSearch(query);
   const isSearching = query.trim() !== "";
   const hasDeclinedLink = matches.declined.length > 0 && (isSearching || status === "open");

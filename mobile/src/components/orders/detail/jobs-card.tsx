@@ -5,14 +5,27 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
-import { DetailRow } from "@/components/ui/detail-row";
 import { Divider } from "@/components/ui/divider";
-import { Stack } from "@/components/ui/stack";
+import { Row, Stack } from "@/components/ui/stack";
 import { Swatch } from "@/components/ui/swatch";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/i18n/locale-provider";
 
 import { useJobLabels } from "../use-job-labels";
+
+/** Unlike a DetailRow, it wraps a long name and keeps the short value beside it. */
+function JobLine(props: { name: string; value: string; colour?: string }): ReactElement {
+  const { name, value, colour } = props;
+  return (
+    <Row accessible role="group" aria-label={`${name}: ${value}`}>
+      {colour !== undefined && <Swatch colour={colour} size={16} />}
+      <Text tone="neutral" fill>
+        {name}
+      </Text>
+      <Text isMono>{value}</Text>
+    </Row>
+  );
+}
 
 /** The grams include purge, so they are what Done takes from each spool. */
 function JobLines({ job }: { job: Job }): ReactElement {
@@ -22,22 +35,22 @@ function JobLines({ job }: { job: Job }): ReactElement {
   return (
     <>
       {job.materialLines.map((line, index) => (
-        <DetailRow
+        <JobLine
           key={index}
-          leading={<Swatch colour={line.colour} size={16} />}
-          label={line.name || t("shared.breakdown.material")}
+          colour={line.colour}
+          name={line.name || t("shared.breakdown.material")}
           value={formatter.formatGrams(gramsByLine[index] ?? 0)}
         />
       ))}
       {job.laborLines.map((line, index) => (
-        <DetailRow
+        <JobLine
           key={index}
-          label={t(`shared.laborKind.${line.kind}`)}
+          name={t(`shared.laborKind.${line.kind}`)}
           value={formatter.formatHours(line.hours)}
         />
       ))}
       {job.hardwareLines.map((line, index) => (
-        <DetailRow key={index} label={line.name} value={`× ${formatter.formatNumber(line.qty)}`} />
+        <JobLine key={index} name={line.name} value={`× ${formatter.formatNumber(line.qty)}`} />
       ))}
     </>
   );

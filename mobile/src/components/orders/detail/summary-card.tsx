@@ -1,10 +1,11 @@
 import { createContactLink } from "@layerworth/core/orders/client-contact";
 import type { Order } from "@layerworth/core/orders/order";
+import { SPACING } from "@layerworth/core/theme/tokens";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
+import { Linking, View } from "react-native";
 
 import { PriceSummary } from "@/components/pricing/price-summary";
 import { Badge } from "@/components/ui/badge";
@@ -76,17 +77,16 @@ export function SummaryCard({ order }: { order: Order }): ReactElement {
       <Divider />
       {order.declinedAt === null && <StatusTracker order={order} />}
       <Stack gap="sm">
-        <DetailRow
-          label={t("orders.deadline.label")}
-          value={formatter.formatDate(order.deadline)}
-          tone={countdown?.tone === "danger" ? "danger" : undefined}
-          isMono={false}
-        />
-        {countdown && (
-          <Row justify="flex-end">
-            <Badge tone={countdown.tone} label={countdown.text} />
-          </Row>
-        )}
+        <Row wrap justify="flex-end" style={{ rowGap: SPACING.xs }}>
+          <View style={{ flexGrow: 1, flexShrink: 1 }}>
+            <DetailRow
+              label={t("orders.deadline.label")}
+              value={formatter.formatDate(order.deadline)}
+              isMono={false}
+            />
+          </View>
+          {countdown && <Badge tone={countdown.tone} label={countdown.text} />}
+        </Row>
         {order.completedAt !== null && (
           <DetailRow
             label={t("orders.detail.completed")}

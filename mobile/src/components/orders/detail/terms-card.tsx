@@ -8,12 +8,15 @@ import { DetailRow } from "@/components/ui/detail-row";
 import { Stack } from "@/components/ui/stack";
 import { useFormatter } from "@/i18n/locale-provider";
 
-/** How the price came about, where the breakdown does not show it. */
-export function TermsCard({ order }: { order: Order }): ReactElement {
+/** How the price came about. A plain direct sale has nothing to show. */
+export function TermsCard({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatMoney = (amount: number): string =>
     formatter.formatMoney(amount, order.pricingSettings.currency);
+  if (order.channel === "direct" && order.discountPct === 0 && order.priceOverride === null) {
+    return null;
+  }
 
   return (
     <Card title={t("orders.form.adjustments")}>

@@ -62,6 +62,6 @@ export function OrderCard({ order, flags, today }: OrderCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  footerStart: { flexShrink: 1, paddingVertical: SPACING.xs },
+  footerStart: { flexShrink: 1, marginVertical: SPACING.xs },
   badges: { flexShrink: 1 },
 });

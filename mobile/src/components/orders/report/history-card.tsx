@@ -18,7 +18,7 @@ import { useTheme } from "@/theme/theme";
 
 import { OtherCurrencyNote } from "../month-metric-cards";
 import { type MonthSelection, PeriodStepper } from "./period-stepper";
-import { RevenueChart } from "./revenue-chart";
+import { getRevenueColour, RevenueChart } from "./revenue-chart";
 
 /** The chart pages by 12 months, so its bars stay in place while a month among them is picked. */
 function getLastChartMonth({ month, currentMonth }: MonthSelection): string {
@@ -66,7 +66,7 @@ export function HistoryCard(selection: MonthSelection): ReactElement {
           />
           <Stack gap="sm">
             <DetailRow
-              leading={<LegendDot colour={chartColours.material} />}
+              leading={<LegendDot colour={getRevenueColour(chartColours)} />}
               label={t("orders.report.totalRevenue")}
               value={formatter.formatMoney(totals.revenue, currency)}
             />

@@ -23,14 +23,18 @@ export function MonthSection(selection: MonthSelection): ReactElement {
   const { month, currentMonth } = selection;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { chartColours } = useTheme();
+  const { colours, chartColours } = useTheme();
   const orders = useAllRecords("orders");
   const { currency } = useProfile();
   const metrics = useMemo(
     () => calculateMonthMetrics(orders, month, currency),
     [orders, month, currency],
   );
-  const colours = { ...chartColours, cost: chartColours.machine };
+  const partColours = {
+    ...chartColours,
+    cost: chartColours.machine,
+    net: metrics.net < 0 ? colours.danger : chartColours.net,
+  };
 
   return (
     <Stack gap="sm">
@@ -52,13 +56,16 @@ export function MonthSection(selection: MonthSelection): ReactElement {
       />
       <Card>
         <StackedBar
-          segments={REVENUE_PARTS.map((part) => ({ value: metrics[part], colour: colours[part] }))}
+          segments={REVENUE_PARTS.map((part) => ({
+            value: metrics[part],
+            colour: partColours[part],
+          }))}
         />
         <Stack gap="sm">
           {REVENUE_PARTS.map((part) => (
             <DetailRow
               key={part}
-              leading={<LegendDot colour={colours[part]} />}
+              leading={<LegendDot colour={partColours[part]} />}
               label={t(`shared.breakdown.${metrics[part] < 0 ? "loss" : part}`)}
               value={formatter.formatMoney(metrics[part], currency)}
               tone={metrics[part] < 0 ? "danger" : undefined}

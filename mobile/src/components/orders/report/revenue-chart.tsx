@@ -1,5 +1,5 @@
 import type { MonthMetrics } from "@layerworth/core/orders/metrics";
-import { RADIUS, SPACING } from "@layerworth/core/theme/tokens";
+import { applyOpacity, type ChartColours, RADIUS, SPACING } from "@layerworth/core/theme/tokens";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewStyle } from "react-native";
@@ -13,6 +13,11 @@ import { useTheme } from "@/theme/theme";
 const PLOT_HEIGHT = 132;
 /** Keeps a small month visible beside a large one. */
 const MIN_BAR_HEIGHT = 2;
+
+/** Paler than the net profit inside it, so that the two differ in more than hue. */
+export function getRevenueColour(chartColours: ChartColours): string {
+  return applyOpacity(chartColours.material, 0.5);
+}
 
 interface RevenueChartProps {
   history: readonly MonthMetrics[];
@@ -66,7 +71,7 @@ export function RevenueChart(props: RevenueChartProps): ReactElement {
                   <View
                     style={[styles.baseline, { bottom: baseline, borderColor: colours.border }]}
                   />
-                  <View style={getBarStyle(revenue, chartColours.material)} />
+                  <View style={getBarStyle(revenue, getRevenueColour(chartColours))} />
                   <View style={getBarStyle(net, net < 0 ? colours.danger : chartColours.net)} />
                 </View>
                 <Text

@@ -71,7 +71,7 @@ export function UnpaidCard(): ReactElement {
             tone="warning"
             isStrong
           />
-          <Stack gap="none">
+          <Stack gap="none" style={{ marginBottom: -SPACING.sm }}>
             {unpaid.entries.slice(0, rowCount).map(({ order, balance }) => (
               <UnpaidRow
                 key={order.id}
