@@ -208,7 +208,7 @@ function addPayment(order: Order, share: number, paymentDate: string): Order {
 function createHistory(today: string): Order[] {
   return Array.from({ length: HISTORY_ORDER_COUNT }, (_, index) => {
     const date = addDays(today, -Math.round((HISTORY_ORDER_COUNT - index - 1) ** 1.52));
-    const order = createOrder(index * 5 + (index % 4), date, {
+    const order = createOrder(index * 5 + Math.floor(index / 6), date, {
       status: "done",
       channel: index % 3 === 0 ? "card" : "direct",
       completedAt: parseLocalDate(date).toISOString(),

@@ -11,7 +11,7 @@ import { SALES_CHANNELS } from "../orders/order";
 import type { QuoteInput } from "../pricing/calculate-quote";
 import { copyPricingSettings, type PricingSettings } from "../pricing/pricing-settings";
 import type { RecordLists } from "../records/collections";
-import { excludeDeleted, type RecordMetadata } from "../records/record-metadata";
+import { compareByAge, excludeDeleted, type RecordMetadata } from "../records/record-metadata";
 import { getProfile } from "../workshop/business-profile";
 
 export const calculatorDraftSchema = jobSchema.extend({ channel: z.enum(SALES_CHANNELS) });
@@ -38,14 +38,14 @@ export function createQuoteInput(
 }
 
 function selectFirstPrinter(draft: CalculatorDraft, catalog: Catalog): CalculatorDraft {
-  const [printer] = excludeDeleted(catalog.printers);
+  const [printer] = excludeDeleted(catalog.printers).sort(compareByAge);
   if (printer === undefined || draft.printerId !== null) return draft;
   return { ...draft, printerId: printer.id, printer: copyPrinterRates(printer) };
 }
 
 /** Leaves a line alone once the owner has typed its price. */
 function selectFirstMaterial(draft: CalculatorDraft, catalog: Catalog): CalculatorDraft {
-  const [material] = excludeDeleted(catalog.materials);
+  const [material] = excludeDeleted(catalog.materials).sort(compareByAge);
   const [line, ...otherLines] = draft.materialLines;
   if (material === undefined || line?.materialId !== null || line.pricePerKg !== 0) return draft;
   return { ...draft, materialLines: [{ ...line, ...copyMaterialRates(material) }, ...otherLines] };

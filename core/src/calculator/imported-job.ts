@@ -70,7 +70,7 @@ export function createImportedLine(
   };
 }
 
-type ImportedFields = Pick<
+export type ImportedFields = Pick<
   Job,
   "plates" | "printMinutes" | "weightBasis" | "materialLines" | "colourChanges" | "purgeGrams"
 >;
@@ -100,11 +100,15 @@ export function createSlicedFields(
   };
 }
 
+export function findHeaviestIndex(lines: readonly MaterialLine[]): number {
+  const grams = lines.map((line) => line.grams || 0);
+  return grams.indexOf(Math.max(...grams));
+}
+
 /** The free plan has one line and no purge, so the heaviest line takes every gram. */
 export function mergeIntoOneLine(fields: ImportedFields): ImportedFields {
-  const [heaviestLine = EMPTY_MATERIAL_LINE] = [...fields.materialLines].sort(
-    (first, second) => second.grams - first.grams,
-  );
+  const heaviestLine = fields.materialLines[findHeaviestIndex(fields.materialLines)];
+  if (heaviestLine === undefined) return fields;
   const grams = sumNumbers([...fields.materialLines.map((line) => line.grams), fields.purgeGrams]);
   return {
     ...fields,

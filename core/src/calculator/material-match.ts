@@ -19,6 +19,12 @@ function measureColourDistance(first: string, second: string): number {
   );
 }
 
+const SIMILAR_COLOUR_DISTANCE = 220;
+
+export function areColoursSimilar(first: string, second: string): boolean {
+  return measureColourDistance(first, second) <= SIMILAR_COLOUR_DISTANCE;
+}
+
 /** A variant such as "PLA+" for "PLA" loses to the exact type only when both look much the same. */
 const VARIANT_TYPE_DISTANCE = 40;
 

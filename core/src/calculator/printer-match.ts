@@ -29,14 +29,23 @@ function containsModel(printerName: string, model: string): boolean {
   return false;
 }
 
+export interface PrinterRequirements {
+  model: string | null;
+  technology: Printer["technology"];
+  slotCount: number;
+}
+
 export interface PrinterMatch {
   printer: Printer | undefined;
   isMatchedByModel: boolean;
 }
 
-/** Returns the printer named like `model`, else the preferred or first one of that technology. */
+/**
+ * Returns a printer of the file's technology: one named like `model`, else one with enough slots.
+ * Among several, `preferredId` wins.
+ */
 export function findClosestPrinter(
-  { model, technology }: { model: string | null; technology: Printer["technology"] },
+  { model, technology, slotCount }: PrinterRequirements,
   printers: readonly Printer[],
   preferredId: string | null,
 ): PrinterMatch {
@@ -44,7 +53,8 @@ export function findClosestPrinter(
   const sameModel = sameTechnology.filter(
     ({ name }) => model !== null && containsModel(name, model),
   );
-  const candidates = sameModel.length > 0 ? sameModel : sameTechnology;
+  const withEnoughSlots = sameTechnology.filter((printer) => printer.slots >= slotCount);
+  const candidates = [sameModel, withEnoughSlots].find((list) => list.length > 0) ?? sameTechnology;
   return {
     printer: candidates.find(({ id }) => id === preferredId) ?? candidates[0],
     isMatchedByModel: sameModel.length > 0,

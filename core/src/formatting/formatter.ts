@@ -11,10 +11,13 @@ const NO_BREAK_SPACE = "\u00a0";
 export class Formatter {
   readonly decimalSeparator: string;
   readonly groupingSeparator: string;
+  private readonly intlLocale: string;
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   constructor(readonly locale: string) {
+    // Number fields take Latin digits and months are Gregorian, whatever the locale's defaults.
+    this.intlLocale = `${locale.replace(/-[ux]-.*$/, "")}-u-ca-gregory-nu-latn`;
     const separators = this.formatNumber(1234567.5).replace(/\d/g, "");
     this.groupingSeparator = separators.charAt(0);
     this.decimalSeparator = separators.endsWith(",") ? "," : ".";
@@ -47,6 +50,7 @@ export class Formatter {
 
   /** Returns "2 h 30 min", "2 h" or "45 min". */
   formatDuration(minutes: number): string {
+    if (!Number.isFinite(minutes)) return EMPTY_VALUE;
     const roundedMinutes = Math.round(minutes);
     const hoursText = this.appendUnit(this.formatNumber(Math.floor(roundedMinutes / 60)), "h");
     const minutesText = this.appendUnit(this.formatNumber(roundedMinutes % 60), "min");
@@ -79,7 +83,7 @@ export class Formatter {
   }
 
   private appendUnit(text: string, unit: string): string {
-    return `${text}${NO_BREAK_SPACE}${unit}`;
+    return text === EMPTY_VALUE ? text : `${text}${NO_BREAK_SPACE}${unit}`;
   }
 
   private formatCurrency(amount: number, currency: string, maximumFractionDigits: number): string {
@@ -94,14 +98,14 @@ export class Formatter {
   private applyNumberFormat(value: number, options: Intl.NumberFormatOptions): string {
     if (!Number.isFinite(value)) return EMPTY_VALUE;
     const key = JSON.stringify(options);
-    const format = this.numberFormats.get(key) ?? new Intl.NumberFormat(this.locale, options);
+    const format = this.numberFormats.get(key) ?? new Intl.NumberFormat(this.intlLocale, options);
     this.numberFormats.set(key, format);
     return format.format(value);
   }
 
   private applyDateFormat(date: string, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
-    const format = this.dateFormats.get(key) ?? new Intl.DateTimeFormat(this.locale, options);
+    const format = this.dateFormats.get(key) ?? new Intl.DateTimeFormat(this.intlLocale, options);
     this.dateFormats.set(key, format);
     return format.format(parseLocalDate(date));
   }

@@ -22,11 +22,10 @@ export function selectLanguage(languageTags: readonly string[]): Language {
 }
 
 /**
- * Returns the locale for numbers and dates: the device's own when it is a variant of `language`
- * (de-CH for German) or when `language` is only the fallback, and otherwise the language's.
+ * Returns the locale for numbers and dates. It is the device's own unless the owner has chosen
+ * another language than the device's, so a French phone keeps French numbers under English text.
  */
 export function selectLocale(languageTags: readonly string[], language: Language): string {
-  const variant = languageTags.find((tag) => tag.split("-")[0] === language);
-  const isFallback = selectLanguage(languageTags) === language;
-  return variant ?? (isFallback ? languageTags[0] : undefined) ?? language;
+  if (language === selectLanguage(languageTags)) return languageTags[0] ?? language;
+  return languageTags.find((tag) => tag.split("-")[0] === language) ?? language;
 }

@@ -21,3 +21,8 @@ export function getNextUpdatedAt(previousUpdatedAt: string, now: Date): string {
 export function excludeDeleted<T extends RecordMetadata>(records: readonly T[]): T[] {
   return records.filter((record) => !record.deleted);
 }
+
+/** Oldest first. The id breaks a tie, so that every device gets the same order. */
+export function compareByAge(first: RecordMetadata, second: RecordMetadata): number {
+  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1;
+}

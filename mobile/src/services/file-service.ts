@@ -50,10 +50,22 @@ async function openFile({ uri }: FileReference): Promise<OpenedFile> {
   };
 }
 
+function decodePath(path: string): string {
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    // The name is only a label, so one that is not valid UTF-8 stays encoded.
+    return path;
+  }
+}
+
 /** A document provider encodes the whole path into the URI's last segment. */
 function getFileName(uri: string): string {
-  const path = uri.replace(/[?#].*$/, "").replace(/%(?![0-9a-f]{2})/gi, "%25");
-  return decodeURIComponent(path).split(/[/:]/).at(-1) ?? "";
+  return (
+    decodePath(uri.replace(/[?#].*$/, ""))
+      .split(/[/:]/)
+      .at(-1) ?? ""
+  );
 }
 
 export function createFileService(): FileService {

@@ -75,7 +75,7 @@ export function HardwareCard({ form }: { form: JobForm }): ReactElement {
               name={`hardwareLines.${index}.qty`}
               label={t("calculator.hardware.quantity", { line: index + 1 })}
               isLabelHidden
-              unit="×"
+
               isInteger
             />
           }

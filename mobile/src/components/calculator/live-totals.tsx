@@ -1,12 +1,13 @@
 import { calculateUnitPrice } from "@layerworth/core/pricing/unit-price";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { PriceSummary } from "@/components/pricing/price-summary";
-import { QuoteBreakdown } from "@/components/pricing/quote-breakdown";
+import { QuoteBar, QuoteBreakdown } from "@/components/pricing/quote-breakdown";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
+import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/i18n/locale-provider";
 
@@ -56,6 +57,19 @@ export function LiveBreakdown(props: JobSectionProps): ReactElement {
   );
 }
 
-export function LivePriceSummary(props: JobSectionProps): ReactElement {
-  return <PriceSummary totals={useLiveQuote(props)} currency={props.pricingSettings.currency} />;
+/** The pinned bar. `children` is the action beside the price. */
+export function LivePriceBar({
+  children,
+  ...props
+}: JobSectionProps & { children?: ReactNode }): ReactElement {
+  const quote = useLiveQuote(props);
+  return (
+    <>
+      <QuoteBar quote={quote} height={4} />
+      <Row gap="md">
+        <PriceSummary totals={quote} currency={props.pricingSettings.currency} />
+        {children}
+      </Row>
+    </>
+  );
 }

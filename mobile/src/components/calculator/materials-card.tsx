@@ -48,7 +48,7 @@ function MaterialLineFields(props: MaterialLineProps): ReactElement {
         select={
           <MaterialSelect
             label={numberLabel(t("shared.breakdown.material"))}
-            isLabelHidden
+            isLabelHidden={onRemove !== undefined}
             recordId={materialId}
             copiedName={name}
             typedColour={colour}
@@ -60,7 +60,7 @@ function MaterialLineFields(props: MaterialLineProps): ReactElement {
             control={control}
             name={`${path}.grams`}
             label={numberLabel(t("calculator.weight"))}
-            isLabelHidden
+            isLabelHidden={onRemove !== undefined}
             unit="g"
           />
         }

@@ -42,7 +42,11 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>): ReactEl
               aria-checked={isSelected}
               disabled={isDisabled}
               onPress={() => onChange(option.value)}
-              style={[styles.option, isSelected ? selectedStyle : restingStyle]}
+              style={[
+                styles.option,
+                options.length === 2 && styles.halfOption,
+                isSelected ? selectedStyle : restingStyle,
+              ]}
             >
               <Text variant="bodyStrong" tone={isSelected ? "primary" : "neutral"} align="center">
                 {option.label}
@@ -72,6 +76,7 @@ export function ChoiceField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  halfOption: { minWidth: "46%" },
   option: {
     flexGrow: 1,
     maxWidth: "100%",

@@ -87,8 +87,11 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
         <View aria-hidden={position === null} style={styles.anchor}>
           <Dropdown
             ref={dropdownRef}
-            // The dropdown writes an index into each item, so it gets copies.
-            data={options.map((option) => ({ ...option }))}
+            data={options.map((option) => ({
+              ...option,
+              searchText: `${option.label} ${option.description ?? ""}`,
+            }))}
+            searchField="searchText"
             labelField="label"
             valueField="value"
             value={value}
@@ -155,7 +158,7 @@ const styles = StyleSheet.create({
   dropdown: { flex: 1 },
   hidden: { display: "none" },
   trigger: { justifyContent: "center" },
-  list: { borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
+  list: { minWidth: 248, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
   // Stays in the upper half of the screen, clear of the keyboard.
   searchableList: {
     width: "90%",

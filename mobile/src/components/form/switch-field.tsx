@@ -5,6 +5,7 @@ import { Switch } from "react-native-paper";
 
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
+import { useTheme } from "@/theme/theme";
 
 import type { FieldBinding } from "./field";
 
@@ -13,13 +14,21 @@ export function SwitchField<Values extends FieldValues>({
   name,
   label,
 }: FieldBinding<Values, boolean> & { label: string }): ReactElement {
+  const { colours } = useTheme();
   const { field } = useController({ control, name });
   return (
     <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
       <Text fill aria-hidden>
         {label}
       </Text>
-      <Switch aria-label={label} value={field.value} onValueChange={field.onChange} />
+      <Switch
+        aria-label={label}
+        value={field.value}
+        onValueChange={field.onChange}
+        trackColor={{ false: colours.inputBorder, true: colours.primary }}
+        ios_backgroundColor={colours.inputBorder}
+        thumbColor={field.value ? colours.onPrimary : colours.card}
+      />
     </Row>
   );
 }

@@ -20,6 +20,21 @@ const COST_LINES: LineName[] = [...COST_LINE_NAMES, "shipping"];
 const BAR_LINES: LineName[] = [...COST_LINES, "net", "fees", "tax"];
 const LINES_HIDDEN_AT_ZERO: LineName[] = ["hardware", "shipping"];
 
+export function QuoteBar({
+  quote,
+  height,
+}: {
+  quote: Quote | null;
+  height?: number;
+}): ReactElement {
+  const { chartColours } = useTheme();
+  const segments = BAR_LINES.map((name) => ({
+    value: quote?.[name] ?? 0,
+    colour: chartColours[name],
+  }));
+  return <StackedBar segments={segments} height={height} />;
+}
+
 interface QuoteBreakdownProps {
   quote: Quote;
   currency: string;
@@ -70,9 +85,7 @@ export function QuoteBreakdown(props: QuoteBreakdownProps): ReactElement {
 
   return (
     <Card title={t("common.breakdown.title")}>
-      <StackedBar
-        segments={BAR_LINES.map((name) => ({ value: quote[name], colour: chartColours[name] }))}
-      />
+      <QuoteBar quote={quote} />
       <Stack gap="sm">
         {COST_LINES.filter((name) => quote[name] !== 0 || !LINES_HIDDEN_AT_ZERO.includes(name)).map(
           renderLine,

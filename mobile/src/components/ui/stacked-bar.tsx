@@ -8,14 +8,22 @@ export interface BarSegment {
   colour: string;
 }
 
+interface StackedBarProps {
+  segments: readonly BarSegment[];
+  height?: number;
+}
+
 /** Shows the shares of a total. The rows beside it give the figures, so screen readers skip it. */
-export function StackedBar({ segments }: { segments: readonly BarSegment[] }): ReactElement {
+export function StackedBar({ segments, height = 12 }: StackedBarProps): ReactElement {
   const { colours } = useTheme();
   const visibleSegments = segments.filter((segment) => segment.value > 0);
   const total = visibleSegments.reduce((sum, segment) => sum + segment.value, 0);
 
   return (
-    <View aria-hidden style={[styles.bar, total === 0 && { backgroundColor: colours.raised }]}>
+    <View
+      aria-hidden
+      style={[styles.bar, { height }, total === 0 && { backgroundColor: colours.raised }]}
+    >
       {visibleSegments.map(({ value, colour }, index) => (
         <View
           key={index}
@@ -27,6 +35,6 @@ export function StackedBar({ segments }: { segments: readonly BarSegment[] }): R
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", gap: 2, height: 12, borderRadius: 3, overflow: "hidden" },
+  bar: { flexDirection: "row", gap: 2, borderRadius: 3, overflow: "hidden" },
   segment: { flexBasis: 0, minWidth: 3 },
 });

@@ -9,8 +9,6 @@ import { NumberField } from "@/components/form/number-field";
 import { SelectField } from "@/components/form/select-field";
 import { useFormatter } from "@/i18n/locale-provider";
 
-const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
-
 /** The four values that both onboarding and the Business form ask for. */
 export function BaseRateFields({
   control,
@@ -19,6 +17,12 @@ export function BaseRateFields({
 }): ReactElement {
   const { t } = useTranslation();
   const currencySymbol = useFormatter().getCurrencySymbol(useWatch({ control, name: "currency" }));
+  const currencyNames: Record<string, string> = t("currencies", { returnObjects: true });
+  const currencyOptions = CURRENCY_CODES.map((code) => ({
+    value: code,
+    label: code,
+    description: currencyNames[code],
+  }));
 
   return (
     <>
@@ -27,7 +31,7 @@ export function BaseRateFields({
           control={control}
           name="currency"
           label={t("workshop.business.currency")}
-          options={CURRENCY_OPTIONS}
+          options={currencyOptions}
         />
         <NumberField
           control={control}

@@ -15,7 +15,7 @@ import { toast } from "sonner-native";
 
 import { JobFields } from "@/components/calculator/job-fields";
 import { replaceValues } from "@/components/calculator/job-form";
-import { LivePriceSummary } from "@/components/calculator/live-totals";
+import { LivePriceBar } from "@/components/calculator/live-totals";
 import { useDraftForm } from "@/components/calculator/use-draft-form";
 import { useFileImport } from "@/components/calculator/use-file-import";
 import { useIncomingFiles } from "@/components/calculator/use-incoming-files";
@@ -23,7 +23,6 @@ import { Screen } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
 import { useConfirm } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { Row } from "@/components/ui/stack";
 import { usePlanGuard } from "@/hooks/use-plan";
 import { useRootNavigation } from "@/navigation/routes";
 import { useResultRequest } from "@/navigation/screen-results";
@@ -97,15 +96,14 @@ export function CalculatorScreen(): ReactElement {
         </>
       }
       footer={
-        <Row gap="md">
-          <LivePriceSummary form={form} pricingSettings={profile} />
+        <LivePriceBar form={form} pricingSettings={profile}>
           <Button
             label={t("calculator.saveAsOrder")}
             maxFontScale={BAR_FONT_SCALE_LIMIT}
             style={{ maxWidth: "48%" }}
             onPress={() => submitDraft(saveAsOrder)}
           />
-        </Row>
+        </LivePriceBar>
       }
     >
       <JobFields form={form} pricingSettings={profile} hasChannel />

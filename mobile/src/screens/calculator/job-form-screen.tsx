@@ -11,11 +11,10 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { JobFields } from "@/components/calculator/job-fields";
-import { LivePriceSummary } from "@/components/calculator/live-totals";
+import { LivePriceBar } from "@/components/calculator/live-totals";
 import { TextField } from "@/components/form/text-field";
 import { FormScreen } from "@/components/layout/form-screen";
 import { Card } from "@/components/ui/card";
-import { Row } from "@/components/ui/stack";
 import { usePlanGuard } from "@/hooks/use-plan";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import type { ScreenProps } from "@/navigation/routes";
@@ -52,11 +51,7 @@ export function JobFormScreen({ route }: ScreenProps<"JobForm">): ReactElement {
       submitLabel={t("common.done")}
       form={form}
       onSubmit={submitJob}
-      footer={
-        <Row>
-          <LivePriceSummary form={form} pricingSettings={pricingSettings} />
-        </Row>
-      }
+      footer={<LivePriceBar form={form} pricingSettings={pricingSettings} />}
     >
       <Card>
         <TextField

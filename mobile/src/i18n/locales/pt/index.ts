@@ -2,6 +2,7 @@ import account from "./account.json";
 import billing from "./billing.json";
 import calculator from "./calculator.json";
 import common from "./common.json";
+import currencies from "./currencies.json";
 import data from "./data.json";
 import documentsUi from "./documents-ui.json";
 import fileImport from "./file-import.json";
@@ -15,6 +16,7 @@ export const pt = {
   billing,
   calculator,
   common,
+  currencies,
   data,
   documentsUi,
   fileImport,
