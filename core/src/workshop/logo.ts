@@ -1,5 +1,4 @@
-import { strFromU8 } from "fflate";
-
+import { createDataUrl } from "../formatting/data-url";
 import { detectLogoMimeType, readLogoHeader } from "./logo-header";
 
 /** The server applies the same two limits. */
@@ -20,5 +19,5 @@ export function checkLogo(bytes: Uint8Array): LogoErrorCode | null {
 /** Returns null unless `bytes` are a PNG or JPEG. */
 export function createLogoDataUrl(bytes: Uint8Array): string | null {
   const mimeType = detectLogoMimeType(bytes);
-  return mimeType && `data:${mimeType};base64,${btoa(strFromU8(bytes, true))}`;
+  return mimeType && createDataUrl({ mimeType, bytes });
 }

@@ -1,7 +1,8 @@
 import { createLogoDataUrl } from "@layerworth/core/workshop/logo";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 
 import { useServices } from "@/services/services-context";
+import { useStores } from "@/store/stores-context";
 
 import { useAsyncResult } from "./use-async-result";
 
@@ -15,6 +16,7 @@ export interface Logo {
 
 export function useLogo(logoHash: string | null): Logo {
   const { logoStore } = useServices();
+  const { syncEngine } = useStores();
   const readDataUrl = useCallback(async () => {
     const bytes = logoHash === null ? null : await logoStore.readLogo(logoHash);
     return bytes && createLogoDataUrl(bytes);
@@ -24,5 +26,14 @@ export function useLogo(logoHash: string | null): Logo {
   const isLoading = result.status === "loading";
   const dataUrl = result.status === "ready" ? result.value : null;
   const isMissing = logoHash !== null && !isLoading && dataUrl === null;
+
+  // A sync downloads the logo after the profile that names it.
+  useEffect(() => {
+    if (!isMissing) return;
+    return syncEngine.activity.subscribe(({ isSyncing, error, logoStatus }) => {
+      if (!isSyncing && error === null && logoStatus === "synced") reload();
+    });
+  }, [isMissing, reload, syncEngine]);
+
   return { isLoading, isMissing, dataUrl, reload };
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentScreen } from "@/components/documents/document-screen";
-import { MissingOrderScreen } from "@/components/documents/missing-order-screen";
+import { MissingOrderScreen } from "@/components/orders/missing-order-screen";
 import { useFormatter, useLanguage } from "@/i18n/locale-provider";
 import type { ScreenProps } from "@/navigation/routes";
 import { useRecord } from "@/store/stores-context";
@@ -20,11 +20,10 @@ export function JobSheetScreen({ route }: ScreenProps<"JobSheet">): ReactElement
     return () => buildJobSheet(order, createDocumentLocale(language, formatter));
   }, [order, language, formatter]);
 
-  const title = t("documents.jobSheet.title");
-  if (order === undefined) return <MissingOrderScreen title={title} />;
+  if (order === undefined) return <MissingOrderScreen />;
   return (
     <DocumentScreen
-      title={`${title} #${formatOrderNumber(order.number)}`}
+      title={`${t("documents.jobSheet.title")} #${formatOrderNumber(order.number)}`}
       subtitle={order.title}
       buildDocument={buildDocument}
       primaryAction="print"

@@ -9,9 +9,9 @@ import { useTranslation } from "react-i18next";
 
 import { DocumentScreen } from "@/components/documents/document-screen";
 import { LanguageButton } from "@/components/documents/language-button";
-import { MissingOrderScreen } from "@/components/documents/missing-order-screen";
 import { QuoteHints } from "@/components/documents/quote-hints";
 import { useLogo } from "@/components/documents/use-logo";
+import { MissingOrderScreen } from "@/components/orders/missing-order-screen";
 import { IconButton } from "@/components/ui/icon-button";
 import { usePlan } from "@/hooks/use-plan";
 import { useToday } from "@/hooks/use-today";
@@ -50,11 +50,10 @@ export function QuotePreviewScreen({
     return () => buildQuote({ order, profile, logoDataUrl, issueDate, isWatermarked }, locale);
   }, [order, profile, isLogoLoading, logoDataUrl, issueDate, isWatermarked, locale]);
 
-  const title = t("documents.quote.title");
-  if (order === undefined) return <MissingOrderScreen title={title} />;
+  if (order === undefined) return <MissingOrderScreen />;
   return (
     <DocumentScreen
-      title={`${title} #${formatOrderNumber(order.number)}`}
+      title={`${t("documents.quote.title")} #${formatOrderNumber(order.number)}`}
       subtitle={order.clientName || order.title}
       buildDocument={buildDocument}
       primaryAction="share"
