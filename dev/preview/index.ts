@@ -1,11 +1,13 @@
 /**
  * The phone app in a browser, for screenshots and smoke tests. Query parameters: `demo` loads the
- * demo workshop, `billing=SCENARIO` sets the fake store's scenario, and `api=URL` names the server.
+ * demo workshop, `billing=SCENARIO` sets the fake store's scenario, `api=URL` names the server, and
+ * `fontScale=2` lays the app out as for large text.
  */
 import { createApiClient } from "@layerworth/core/api/api-client";
 import { seedStorage } from "@layerworth/core/test/seed-storage";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Dimensions } from "react-native";
 
 import { registerApp } from "@/register-app";
 
@@ -26,7 +28,15 @@ async function loadDemoWorkshop(): Promise<void> {
   await AsyncStorage.setItem("preferences", JSON.stringify(preferences));
 }
 
+/** A browser always reports a scale of 1. Layouts that depend on it can be previewed with another. */
+function overrideFontScale(fontScale: number): void {
+  const applyScale = (): void => void (Dimensions.get("window").fontScale = fontScale);
+  applyScale();
+  Dimensions.addEventListener("change", applyScale);
+}
+
 async function startPreview(): Promise<void> {
+  overrideFontScale(Number(query.get("fontScale") ?? 1));
   if (query.has("demo")) await loadDemoWorkshop();
   registerApp({
     billing: createFakeBilling(scenario ?? (query.has("demo") ? "yearly" : "free")),

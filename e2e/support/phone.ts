@@ -21,7 +21,10 @@ type Name = string | RegExp;
 
 /** Drives the phone app's browser preview. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly fontScale = 1,
+  ) {}
 
   async launch(options: LaunchOptions = {}) {
     const storage = createMemoryStorage();
@@ -40,6 +43,7 @@ export class Phone {
     await this.page.clock.setSystemTime(NOW);
 
     const query = new URLSearchParams({ billing: options.billingScenario ?? "yearly" });
+    query.set("fontScale", String(this.fontScale));
     if (options.apiUrl) query.set("api", options.apiUrl);
     await this.page.goto(`${process.env.PREVIEW_URL}?${query}`, { timeout: 300_000 });
     await expect(this.page.getByRole("heading").first()).toBeVisible({ timeout: 60_000 });

@@ -6,6 +6,9 @@ import type { TabParams } from "@/navigation/routes";
 type Name = string | RegExp;
 type Element = ReturnType<typeof screen.getByRole>;
 
+/** The tab navigator finishes a switch on a timer of 32 ms. */
+const TAB_SWITCH_MS = 50;
+
 export async function pressElement(element: Element) {
   await act(async () => fireEvent.press(element));
 }
@@ -20,6 +23,7 @@ export async function pressInDialog(name: Name) {
 
 export async function openTab(name: keyof TabParams) {
   await pressElement(await screen.findByTestId(`tab-${name}`));
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_SWITCH_MS)));
 }
 
 export async function fillField(label: Name, text: string) {

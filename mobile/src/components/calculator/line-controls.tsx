@@ -10,8 +10,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 
-const MIN_SELECT_WIDTH = 150;
-const AMOUNT_WIDTH = 104;
+const MIN_SELECT_WIDTH = 124;
+const AMOUNT_WIDTH = 98;
 
 interface LineRowProps {
   select: ReactNode;

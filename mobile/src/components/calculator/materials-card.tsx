@@ -74,6 +74,7 @@ function MaterialLineFields(props: MaterialLineProps): ReactElement {
           name={`${path}.pricePerKg`}
           label={numberLabel(t("shared.field.pricePerKg"))}
           unit={`${currencySymbol}/kg`}
+          isAmount
         />
       )}
     </Stack>

@@ -94,6 +94,7 @@ export function FilamentRow(props: FilamentRowProps): ReactElement {
           label={t("shared.field.pricePerKg")}
           hint={t("fileImport.priceHint")}
           unit={`${currencySymbol}/kg`}
+          isAmount
           schema={amountSchema}
           value={choice.typedPricePerKg}
           onChange={(typedPricePerKg) => onChange({ typedPricePerKg })}

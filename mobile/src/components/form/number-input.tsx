@@ -13,6 +13,8 @@ export interface NumberInputOptions extends Omit<
   /** The value of an empty field. Null makes a field optional, or required if its schema says so. */
   emptyValue?: 0 | null;
   isInteger?: boolean;
+  /** Shows a prefilled 22.5 as "22.50". */
+  isAmount?: boolean;
 }
 
 interface NumberInputProps extends NumberInputOptions {
@@ -27,6 +29,7 @@ export function NumberInput({
   onChange,
   emptyValue = 0,
   isInteger = false,
+  isAmount = false,
   error,
   ...inputProps
 }: NumberInputProps): ReactElement {
@@ -43,7 +46,8 @@ export function NumberInput({
   function getText(): string {
     if (Object.is(parseValue(typedText), value)) return typedText;
     const hasNumber = value !== null && value !== emptyValue && Number.isFinite(value);
-    return hasNumber ? formatTypedNumber(value, decimalSeparator) : "";
+    const text = hasNumber ? formatTypedNumber(value, decimalSeparator) : "";
+    return isAmount && text.at(-2) === decimalSeparator ? `${text}0` : text;
   }
 
   const text = getText();

@@ -1,11 +1,13 @@
 import { SPACING } from "@layerworth/core/theme/tokens";
+import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle } from "react";
 import { type FieldValues, useFormState, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { toast } from "sonner-native";
 
 import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { useAction } from "@/hooks/use-action";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useRootNavigation } from "@/navigation/routes";
@@ -13,6 +15,9 @@ import { BAR_FONT_SCALE_LIMIT } from "@/theme/typography";
 
 import { Header } from "./header";
 import { ScreenBody } from "./screen-body";
+
+/** Below this width, Cancel is an icon, which leaves the title room. */
+const MIN_WIDTH_FOR_CANCEL_LABEL = 370;
 
 export interface FormScreenHandle {
   /** Closes the form without asking about its changes, as after a deletion. */
@@ -38,6 +43,8 @@ function FormHeader<Values extends FieldValues>({
 }: FormHeaderProps<Values>): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_CANCEL_LABEL;
   const { isDirty, disabled } = useFormState({ control: form.control });
   const close = useLeaveGuard(isDirty);
   useImperativeHandle(ref, () => ({ close }));
@@ -51,18 +58,23 @@ function FormHeader<Values extends FieldValues>({
     )(),
   );
 
+  const cancelProps = { label: t("common.cancel"), onPress: () => navigation.goBack() };
+
   return (
     <Header
       title={title}
-      isTitleCentred
+      isTitleCentred={!isNarrow}
       leading={
-        <Button
-          variant="ghost"
-          label={t("common.cancel")}
-          maxFontScale={BAR_FONT_SCALE_LIMIT}
-          style={{ marginLeft: SPACING.xs }}
-          onPress={() => navigation.goBack()}
-        />
+        isNarrow ? (
+          <IconButton icon={X} {...cancelProps} />
+        ) : (
+          <Button
+            variant="ghost"
+            maxFontScale={BAR_FONT_SCALE_LIMIT}
+            style={{ marginLeft: SPACING.xs }}
+            {...cancelProps}
+          />
+        )
       }
       actions={
         <Button

@@ -46,12 +46,14 @@ export function BaseRateFields({
           name="laborRate"
           label={t("workshop.business.laborRate")}
           unit={`${currencySymbol}/h`}
+          isAmount
         />
         <NumberField
           control={control}
           name="kwhPrice"
           label={t("workshop.business.kwhPrice")}
           unit={`${currencySymbol}/kWh`}
+          isAmount
         />
       </FieldRow>
     </>

@@ -63,6 +63,7 @@ export function PrinterFields({ control }: PrinterFieldsProps): ReactElement {
             name="purchasePrice"
             label={t("shared.field.purchasePrice")}
             unit={currencySymbol}
+            isAmount
             placeholder=""
           />
           <NumberField
@@ -79,6 +80,7 @@ export function PrinterFields({ control }: PrinterFieldsProps): ReactElement {
             name="nozzleCost"
             label={t(isResin ? "shared.field.screenCost" : "shared.field.nozzleCost")}
             unit={currencySymbol}
+            isAmount
           />
           <NumberField
             control={control}
@@ -101,6 +103,7 @@ export function PrinterFields({ control }: PrinterFieldsProps): ReactElement {
             name="maintPerHour"
             label={t("shared.field.maintPerHour")}
             unit={currencySymbol}
+            isAmount
           />
         </FieldRow>
         <Divider />

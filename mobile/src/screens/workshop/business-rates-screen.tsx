@@ -57,6 +57,7 @@ export function BusinessRatesScreen(): ReactElement {
             name="feeFixed"
             label={t("workshop.business.feeFixed")}
             unit={currencySymbol}
+            isAmount
           />
         </FieldRow>
         <SwitchField
@@ -93,6 +94,7 @@ export function BusinessRatesScreen(): ReactElement {
             label={t("workshop.business.minimumOrderPrice")}
             hint={t("workshop.business.minimumOrderPriceHint")}
             unit={currencySymbol}
+            isAmount
           />
         </FieldRow>
       </Card>

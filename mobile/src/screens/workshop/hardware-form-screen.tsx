@@ -32,6 +32,7 @@ export function HardwareFormScreen({ route }: ScreenProps<"HardwareForm">): Reac
           label={t("shared.field.unitCost")}
           hint={t("workshop.hardware.unitCostHint")}
           unit={currencySymbol}
+          isAmount
           emptyValue={null}
         />
       </Card>

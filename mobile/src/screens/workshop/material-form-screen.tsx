@@ -107,6 +107,7 @@ export function MaterialFormScreen({ route }: ScreenProps<"MaterialForm">): Reac
             name="pricePerKg"
             label={t("shared.field.pricePerKg")}
             unit={currencySymbol}
+            isAmount
             emptyValue={null}
           />
           <NumberField

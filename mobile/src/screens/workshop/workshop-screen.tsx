@@ -27,7 +27,7 @@ import { useFormatter } from "@/i18n/locale-provider";
 import { useRootNavigation } from "@/navigation/routes";
 import { useAllRecords, useProfile, useRecords } from "@/store/stores-context";
 
-const PREVIEW_SPOOL_COUNT = 6;
+const PREVIEW_SPOOL_COUNT = 5;
 
 interface EntryCardProps {
   icon: LucideIcon;
