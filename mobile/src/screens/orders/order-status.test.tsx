@@ -52,6 +52,17 @@ it("restores revenue and grams when a done order is moved back", async () => {
   expect(await openMaterialCard()).toHaveTextContent(/900\sg/);
 });
 
+it("asks before a move back changes the revenue of a past month", async () => {
+  const order = buildOrder({ status: "done", completedAt: "2027-01-15T12:00:00.000Z" });
+  const app = await renderOrderDetail([order]);
+
+  await press("In Queue", "radio");
+  expect(screen.getByText("Take this order out of January 2027?")).toBeOnTheScreen();
+  await pressInDialog("Cancel");
+
+  expect(await readStoredOrder(app, order)).toEqual(order);
+});
+
 describe("the main button", () => {
   it("takes an order through the queue to Done", async () => {
     const order = buildOrder();

@@ -1,4 +1,5 @@
 import { checkReopen, checkStatusChange } from "@layerworth/core/entitlements/limits";
+import { getLocalMonth } from "@layerworth/core/orders/months";
 import type { Order, OrderStatus } from "@layerworth/core/orders/order";
 import { changeOrderStatus, declineOrder, reopenOrder } from "@layerworth/core/orders/order-status";
 import { findOrderShortages } from "@layerworth/core/workshop/stock-shortage";
@@ -8,6 +9,7 @@ import { toast } from "sonner-native";
 import { useConfirm } from "@/components/ui/confirm-dialog";
 import { useAction } from "@/hooks/use-action";
 import { usePlanGuard } from "@/hooks/use-plan";
+import { useFormatter } from "@/i18n/locale-provider";
 import { playHaptic } from "@/services/haptics";
 import { useServices } from "@/services/services-context";
 import { useStores } from "@/store/stores-context";
@@ -22,6 +24,7 @@ export interface StatusActions {
 
 export function useStatusActions(order: Order): StatusActions {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const { getCurrentTime } = useServices();
   const { recordStore } = useStores();
   const confirm = useConfirm();
@@ -44,10 +47,22 @@ export function useStatusActions(order: Order): StatusActions {
     });
   }
 
+  /** Moving back clears `completedAt`, and a second move to Done would count in today's month. */
+  async function confirmPastMonth(): Promise<boolean> {
+    const month = order.completedAt === null ? null : getLocalMonth(order.completedAt);
+    if (month === null || month === getLocalMonth(getCurrentTime())) return true;
+    const textValues = { month: formatter.formatMonth(month) };
+    return confirm({
+      title: t("orders.status.pastMonth.title", textValues),
+      message: t("orders.status.pastMonth.message"),
+      confirmLabel: t("orders.status.pastMonth.confirm"),
+    });
+  }
+
   const changeStatus = useAction(async (status: OrderStatus) => {
     if (status === order.status) return;
     if (!(await guardPlan((plan) => checkStatusChange(plan, order, status)))) return;
-    if (status === "done" && !(await confirmStock())) return;
+    if (!(await (status === "done" ? confirmStock() : confirmPastMonth()))) return;
     await saveChange(
       (current) => changeOrderStatus(current, status, getCurrentTime()),
       t("orders.status.moved", { status: t(`shared.status.${status}`) }),

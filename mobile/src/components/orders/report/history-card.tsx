@@ -21,7 +21,7 @@ import { type MonthSelection, PeriodStepper } from "./period-stepper";
 import { getRevenueColour, RevenueChart } from "./revenue-chart";
 
 /** The chart pages by 12 months, so its bars stay in place while a month among them is picked. */
-function getLastChartMonth({ month, currentMonth }: MonthSelection): string {
+function getLastChartMonth(month: string, currentMonth: string): string {
   const pageIndex = Math.floor(countMonthsBetween(month, currentMonth) / HISTORY_MONTH_COUNT);
   return addMonths(currentMonth, -pageIndex * HISTORY_MONTH_COUNT);
 }
@@ -32,7 +32,8 @@ export function HistoryCard(selection: MonthSelection): ReactElement {
   const { chartColours } = useTheme();
   const orders = useAllRecords("orders");
   const { currency } = useProfile();
-  const lastMonth = getLastChartMonth(selection);
+  const { month, currentMonth } = selection;
+  const lastMonth = useMemo(() => getLastChartMonth(month, currentMonth), [month, currentMonth]);
   const firstMonth = addMonths(lastMonth, 1 - HISTORY_MONTH_COUNT);
   const history = useMemo(
     () => calculateMonthlyHistory(orders, lastMonth, currency),
@@ -47,7 +48,7 @@ export function HistoryCard(selection: MonthSelection): ReactElement {
         stepMonthCount={HISTORY_MONTH_COUNT}
         previousLabel={t("orders.report.previousYear")}
         nextLabel={t("orders.report.nextYear")}
-        isNextDisabled={lastMonth >= selection.currentMonth}
+        isNextDisabled={lastMonth >= currentMonth}
       >
         <SectionLabel>{t("orders.report.history")}</SectionLabel>
         <Text variant="caption" tone="neutral">
@@ -61,7 +62,7 @@ export function HistoryCard(selection: MonthSelection): ReactElement {
           <RevenueChart
             history={history}
             currency={currency}
-            selectedMonth={selection.month}
+            selectedMonth={month}
             onSelectMonth={selection.onSelectMonth}
           />
           <Stack gap="sm">

@@ -61,7 +61,7 @@ export function UnpaidCard(): ReactElement {
 
   return (
     <Card title={t("orders.report.unpaid")}>
-      {unpaid.entries.length === 0 ? (
+      {unpaid.entries.length + unpaid.otherCurrencyCount === 0 ? (
         <Text tone="neutral">{t("orders.report.noneOwed")}</Text>
       ) : (
         <>
