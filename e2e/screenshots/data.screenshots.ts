@@ -1,6 +1,7 @@
 import { buildBackupFile } from "@layerworth/core/test/backup-files";
 import { buildMaterial, NOW } from "@layerworth/core/test/builders";
 import { buildXlsx } from "@layerworth/core/test/spreadsheet-files";
+import { expect } from "@playwright/test";
 
 import { createDemoRecords } from "../../dev/demo-data";
 import { defineScene } from "../support/phone-screenshots";
@@ -64,7 +65,7 @@ defineScene("spreadsheet import", async ({ phone, t, capture }) => {
   await capture("import-summary");
 });
 
-defineScene("spreadsheet import with open points", async ({ phone, t, capture }) => {
+defineScene("spreadsheet import with a question and locked rows", async ({ phone, t, capture }) => {
   await phone.launch({ billingScenario: "free" });
   await phone.openTab("Workshop");
   await phone.press(t("workshop.importSpreadsheet"));
@@ -78,6 +79,27 @@ defineScene("spreadsheet import with open points", async ({ phone, t, capture })
   await capture("import-question");
   await phone.page.getByRole("radio").first().click();
   await capture("import-locked", { isFullLength: true });
+});
+
+defineScene("spreadsheet import of 10,000 rows", async ({ phone, t, capture }) => {
+  const lines = Array.from({ length: 10_000 }, (_, index) => `Spool ${index + 1},19.99`);
+  await phone.launch();
+  await phone.openTab("Workshop");
+  await phone.press(t("workshop.importSpreadsheet"));
+  await phone.pickFile(
+    t("data.import.chooseFile"),
+    "all.csv",
+    `name,price per kg\n${lines.join("\n")}`,
+  );
+  await phone.press(t("data.import.fieldOf", { column: "name" }), "combobox");
+  await capture("import-field-list");
+
+  await phone.page.getByTestId(t("shared.field.name")).click();
+  await phone.press(t("data.import.showPreview"));
+  await capture("import-preview-long");
+  const renderedRows = phone.page.getByText(/^Spool \d+$/);
+  await expect(renderedRows.first()).toBeVisible();
+  expect(await renderedRows.count()).toBeLessThan(50);
 });
 
 defineScene("export", async ({ phone, t, capture }) => {

@@ -23,7 +23,6 @@ const NO_AFFIX: Affix = { factor: null, currencyMark: null };
 const UNIT_CHARACTERS = /^[\p{L}\d /.~≈]*$/u;
 
 function parseAffix(affix: string, field: NumberField): Affix {
-  if (affix === "") return NO_AFFIX;
   const { text, currencyMark } = field.isMoney
     ? removeCurrencyMark(affix)
     : { text: affix, currencyMark: null };
@@ -32,23 +31,20 @@ function parseAffix(affix: string, field: NumberField): Affix {
   return { factor: /[\p{L}\d]/u.test(text) ? (field.units.get(unit) ?? NaN) : null, currencyMark };
 }
 
-/** Returns a parser that gives null for an empty cell, and the same object for equal cells. */
-export function createNumberCellParser(
-  field: NumberField,
-): (cell: Cell | undefined) => NumberCell | null {
+/** Returns a parser that gives null for an empty cell. */
+export function createNumberCellParser(field: NumberField): (cell: Cell) => NumberCell | null {
   const getAffix = memoizeByText((affix) => parseAffix(affix, field));
 
-  const parseText = memoizeByText((text): NumberCell | null => {
+  function parseText(text: string): NumberCell | null {
     const number = parseNumberText(text);
     if (number === null && (text === "" || isEmptyPlaceholder(text))) return null;
-    const { factor, currencyMark } = getAffix(number?.affix ?? "");
+    const { factor, currencyMark } = number?.affix ? getAffix(number.affix) : NO_AFFIX;
     const withDecimalPoint = number?.withDecimalPoint ?? NaN;
     const withDecimalComma = number?.withDecimalComma ?? NaN;
     return { text, withDecimalPoint, withDecimalComma, factor, currencyMark };
-  });
+  }
 
   return (cell) => {
-    if (cell === undefined) return null;
     const text = getCellText(cell);
     if (cell.t === "s" || cell.t === "z") return parseText(text);
     // A number format can show a unit or a currency. A date, a boolean or an error is no number.

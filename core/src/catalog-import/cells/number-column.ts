@@ -4,6 +4,7 @@ import type { Table } from "../mapping/table";
 import type { ColumnQuestion, QuestionChoice } from "./column-question";
 import { chooseFactor, chooseReadings, type ColumnContext } from "./column-readings";
 import { removeCurrencyMark } from "./currency-marks";
+import { expandResults, listDistinctCells } from "./distinct-cells";
 import { createNumberCellParser, type NumberCell } from "./number-cell";
 import { findHeaderFactor, NUMBER_FIELDS, type NumberFieldName } from "./number-fields";
 import type { CellResult, ProblemCode, RowProblem } from "./row-problem";
@@ -66,26 +67,27 @@ export function readNumberColumn(
   const { columnIndex } = mapping;
   const { units, isMoney } = NUMBER_FIELDS[field];
   const { header } = table.columns.find((column) => column.index === columnIndex)!;
-  const parseCell = createNumberCellParser(NUMBER_FIELDS[field]);
-  const rowCells = table.rows.map((row) => parseCell(row[columnIndex]));
-  const cells = [...new Set(rowCells)].filter((cell) => cell !== null);
+  const distinctCells = listDistinctCells(table.rows, columnIndex);
+  const parsedCells = distinctCells.cells.map(createNumberCellParser(NUMBER_FIELDS[field]));
+  const cells = parsedCells.filter((cell) => cell !== null);
 
   const headerFactor = findHeaderFactor(header, units);
   const context: ColumnContext = { field, mapping, headerFactor, questions: [] };
   const readings = chooseReadings(cells, context);
   const factor = chooseFactor(cells, readings, context);
 
-  const resultByCell = new Map<NumberCell | null, number | RowProblem>();
+  let readingIndex = 0;
+  const results = parsedCells.map((cell) =>
+    cell === null ? undefined : convertReading(cell, readings[readingIndex++]!, factor, field),
+  );
+
   const currencyMarks = new Set<string>();
   const headerMark = isMoney ? removeCurrencyMark(header).currencyMark : null;
   if (headerMark !== null) currencyMarks.add(headerMark);
-  cells.forEach((cell, index) => {
-    resultByCell.set(cell, convertReading(cell, readings[index]!, factor, field));
-    if (cell.currencyMark !== null) currencyMarks.add(cell.currencyMark);
-  });
+  for (const { currencyMark } of cells) if (currencyMark !== null) currencyMarks.add(currencyMark);
 
   return {
-    results: rowCells.map((cell) => resultByCell.get(cell)),
+    results: expandResults(distinctCells, results),
     questions: context.questions.map((question) => ({
       ...question,
       columnIndex,

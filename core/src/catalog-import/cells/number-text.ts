@@ -1,3 +1,5 @@
+import { normalizeCompatibility } from "./words";
+
 /** A cell's number under each convention: NaN where the digits do not fit that convention. */
 export interface NumberText {
   withDecimalPoint: number;
@@ -6,7 +8,6 @@ export interface NumberText {
   affix: string;
 }
 
-const NON_ASCII = /[^\0-\x7f]/;
 const PLAIN_NUMBER = /^\d+(?:\.\d\d?)?$/;
 /** "19,-" is how German prices say 19,00. */
 const DASH_FOR_DECIMALS = /(\d)[.,][-–]+/;
@@ -44,8 +45,7 @@ export function parseNumberText(text: string): NumberText | null {
       affix: "",
     };
   }
-  // NFKC turns full-width digits and no-break spaces into their plain forms.
-  const plainText = NON_ASCII.test(text) ? text.normalize("NFKC") : text;
+  const plainText = normalizeCompatibility(text);
   const unbracketedText = plainText.endsWith(")")
     ? plainText.replace(BRACKETED, "$1$2")
     : plainText;

@@ -2,8 +2,8 @@ import { MAX_NAME_LENGTH } from "../../records/field-schemas";
 import { unescapeFormula } from "../../spreadsheet-export/formula-escape";
 import type { ColumnField } from "../fields";
 import type { Table } from "../mapping/table";
-import { memoizeByText } from "../memoize";
 import { getCellText } from "../workbook/sheet";
+import { expandResults, listDistinctCells } from "./distinct-cells";
 import { isEmptyPlaceholder } from "./keywords";
 import type { CellResult } from "./row-problem";
 
@@ -38,9 +38,8 @@ export function readTextColumn(
   columnIndex: number,
   field: ColumnField,
 ): CellResult<string>[] {
-  const readCell = memoizeByText((text) => readText(text, field, table.delimiter !== null));
-  return table.rows.map((row) => {
-    const text = getCellText(row[columnIndex]);
-    return text === "" ? undefined : readCell(text);
-  });
+  const distinctCells = listDistinctCells(table.rows, columnIndex);
+  const isCsv = table.delimiter !== null;
+  const results = distinctCells.cells.map((cell) => readText(getCellText(cell), field, isCsv));
+  return expandResults(distinctCells, results);
 }

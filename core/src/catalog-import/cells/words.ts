@@ -1,15 +1,20 @@
 import { normalizeSearchText } from "../../formatting/search";
 
+const NON_ASCII = /[^\0-\x7f]/;
 const PER_WORDS = new Set(["pro", "por", "je"]);
 const FILLER_WORDS = new Set(["of", "the", "in", "de", "del", "do", "da", "en", "em"]);
+
+/** Turns full-width characters, superscripts and no-break spaces into their plain forms. */
+export function normalizeCompatibility(text: string): string {
+  return NON_ASCII.test(text) ? text.normalize("NFKC") : text;
+}
 
 /**
  * Splits a header, unit or keyword into words without case, accents or punctuation, so that
  * "Preis je KG", "preis_pro_kg" and "Preis/kg" are the same.
  */
 export function splitWords(text: string): string[] {
-  const spacedText = text
-    .normalize("NFKC")
+  const spacedText = normalizeCompatibility(text)
     .replace(/([a-z]{2})([A-Z])/g, "$1 $2")
     .replaceAll("/", " per ")
     .replaceAll("%", " percent ");

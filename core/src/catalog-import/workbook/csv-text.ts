@@ -26,12 +26,18 @@ function detectDelimiter(text: string): string {
   return DELIMITERS[lineCounts.indexOf(Math.max(...lineCounts))]!;
 }
 
+/** A fast check for the usual file, in which every quote belongs to a field without padding. */
+function hasOnlyPlainQuotes(text: string, delimiter: string): boolean {
+  const plainField = `(?:^|[${delimiter}])"[^"]*(?:""[^"]*)*"(?=[${delimiter}]|$)`;
+  return !text.replace(new RegExp(plainField, "gm"), "").includes('"');
+}
+
 /**
  * Removes spaces around quoted fields, whose quotes SheetJS would otherwise not recognise. Throws
  * on a quote that is never closed, which would silently turn the following rows into one cell.
  */
 function normalizeQuotes(text: string, delimiter: string): string {
-  if (!text.includes('"')) return text;
+  if (!text.includes('"') || hasOnlyPlainQuotes(text, delimiter)) return text;
   const closedField = `("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`;
   const unclosedQuote = '"(?![^"\\r\\n]*")';
   const pattern = new RegExp(`(^|[${delimiter}]) *(?:${closedField}|${unclosedQuote})`, "gm");

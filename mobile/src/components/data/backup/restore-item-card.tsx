@@ -3,7 +3,7 @@ import {
   type RestoreAction,
   type RestoreItem,
 } from "@layerworth/core/backup/plan-restore";
-import { SPACING, type Tone } from "@layerworth/core/theme/tokens";
+import type { Tone } from "@layerworth/core/theme/tokens";
 import type { ReactElement } from "react";
 
 import { Choice } from "@/components/form/choice";
@@ -13,9 +13,8 @@ import type { DescriptionContext } from "@/components/sync/replaced-edits/field-
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/stack";
-import { Text } from "@/components/ui/text";
 
+import { CardHeading } from "../card-heading";
 import { RecordDifferences } from "./record-differences";
 
 const TONE_BY_ACTION: Record<RestoreAction, Tone> = {
@@ -46,15 +45,11 @@ export function RestoreItemCard({
 
   return (
     <Card>
-      <Row wrap justify="space-between" style={{ rowGap: SPACING.xs }}>
-        <Row style={{ flexShrink: 1 }}>
-          <Icon icon={ICON_BY_COLLECTION[collection]} tone="neutral" size={18} />
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
-        </Row>
-        <Badge tone={TONE_BY_ACTION[action]} label={t(`data.restore.action.${action}`)} />
-      </Row>
+      <CardHeading
+        title={name}
+        mark={<Icon icon={ICON_BY_COLLECTION[collection]} tone="neutral" size={16} />}
+        badge={<Badge tone={TONE_BY_ACTION[action]} label={t(`data.restore.action.${action}`)} />}
+      />
       {(action === "update" || action === "editedOnPhone") && (
         <RecordDifferences item={item} context={context} />
       )}

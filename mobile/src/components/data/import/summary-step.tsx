@@ -5,15 +5,16 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { SectionLabel } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
-import { Stack } from "@/components/ui/stack";
+import { Row, Stack } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/i18n/locale-provider";
 import { useRootNavigation } from "@/navigation/routes";
 
-import { type Count, CountStrip } from "../count-strip";
+import { CountStrip } from "../count-strip";
 import { RowList } from "./row-list";
 
 export function SummaryStep({
@@ -32,11 +33,10 @@ export function SummaryStep({
     () => [...plan.invalidRows, ...plan.items.filter((item) => item.isLocked)],
     [plan],
   );
-  const otherCounts: Count[] = [
-    { label: t("data.import.action.unchanged"), value: counts.unchanged },
-    { label: t("data.import.invalid"), value: counts.invalid, tone: "danger" },
-    { label: t("common.locked"), value: counts.locked, tone: "warning" },
-  ];
+  const describeCount = (count: number): { count: number; number: string } => ({
+    count,
+    number: formatter.formatNumber(count),
+  });
 
   return (
     <Screen
@@ -53,22 +53,33 @@ export function SummaryStep({
             <Stack align="center" style={{ marginVertical: SPACING.lg }}>
               <IconTile icon={CircleCheck} tone="success" size={64} />
               <Text role="heading" variant="heading" align="center" aria-live="polite">
-                {t("data.import.imported", {
-                  count: importedCount,
-                  number: formatter.formatNumber(importedCount),
-                })}
+                {t("data.import.imported", describeCount(importedCount))}
               </Text>
             </Stack>
             <CountStrip
               counts={[
                 { label: t("data.import.added"), value: counts.create, tone: "success" },
                 { label: t("data.import.updated"), value: counts.update, tone: "primary" },
-                ...otherCounts.filter(({ value }) => value > 0),
+                { label: t("data.import.action.unchanged"), value: counts.unchanged },
               ]}
             />
             {omittedRows.length > 0 && (
               <Stack gap="xs">
-                <SectionLabel>{t("data.import.notImported")}</SectionLabel>
+                <Row wrap>
+                  <SectionLabel>{t("data.import.notImported")}</SectionLabel>
+                  {counts.invalid > 0 && (
+                    <Badge
+                      tone="danger"
+                      label={t("data.import.invalidCount", describeCount(counts.invalid))}
+                    />
+                  )}
+                  {counts.locked > 0 && (
+                    <Badge
+                      tone="warning"
+                      label={t("data.import.lockedCount", describeCount(counts.locked))}
+                    />
+                  )}
+                </Row>
                 <Text tone="neutral">{t("data.import.notImportedHint")}</Text>
               </Stack>
             )}
