@@ -22,9 +22,15 @@ function listStoredEntries(collection) {
     .map(([, text]) => JSON.parse(text));
 }
 
+/** The phone was signed in, so its keychain holds a token beside the stored values. */
+async function loadFixture({ storage, tokenStore }) {
+  await storage.multiSet(storedPairs);
+  await tokenStore.setToken("stored-token");
+}
+
 async function openFixture() {
   const services = createTestServices();
-  await services.storage.multiSet(storedPairs);
+  await loadFixture(services);
   return { storage: services.storage, ...(await openStores(services)) };
 }
 
@@ -63,7 +69,7 @@ it("keeps the session and the sync cursor", async () => {
 it("opens the app on the stored draft", async () => {
   await renderApp({
     billingScenario: "storeUnavailable",
-    prepare: ({ storage }) => storage.multiSet(storedPairs),
+    prepare: loadFixture,
   });
 
   expect(screen.getByLabelText("Weight 3")).toHaveDisplayValue("122");
