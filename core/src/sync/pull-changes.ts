@@ -1,30 +1,9 @@
-import { COLLECTION_NAMES, type CollectionName, type RecordLists } from "../records/collections";
-import type { RecordStore } from "../storage/record-store";
-import { mergeServerVersion } from "./conflicts/merge-server-version";
+import { COLLECTION_NAMES } from "../records/collections";
+import { mergeRecords } from "./merge-records";
 import { getRecordKey } from "./record-key";
 import { type PulledPage, pullPage } from "./requests/sync-requests";
 import type { SyncContext } from "./sync-context";
 import { EMPTY_PROGRESS, type SyncState, updateSyncState } from "./sync-state";
-
-async function mergeCollection<C extends CollectionName>(
-  recordStore: RecordStore,
-  collection: C,
-  records: RecordLists,
-): Promise<void> {
-  await recordStore.updateEntries(collection, (entries) =>
-    records[collection].flatMap((record) => {
-      const entry = entries.get(record.id);
-      const mergedEntry = mergeServerVersion(entry, record, recordStore.deviceId);
-      return mergedEntry === entry ? [] : [mergedEntry];
-    }),
-  );
-}
-
-export async function mergeRecords(recordStore: RecordStore, records: RecordLists): Promise<void> {
-  for (const collection of COLLECTION_NAMES) {
-    await mergeCollection(recordStore, collection, records);
-  }
-}
 
 /**
  * The server may lack any record of an earlier epoch. `syncEpoch` is stored only after every record
@@ -62,7 +41,7 @@ function advanceState(state: SyncState, page: PulledPage): SyncState {
 
 /** Pulls every change after the stored cursor, and resolves with the last page. */
 export async function pullChanges(context: SyncContext): Promise<PulledPage> {
-  const { connection, recordStore, syncState } = context;
+  const { connection, syncState } = context;
   while (true) {
     const { cursor, syncEpoch } = syncState.getValue();
     const page = await pullPage(connection, cursor);
@@ -72,7 +51,7 @@ export async function pullChanges(context: SyncContext): Promise<PulledPage> {
       if (cursor !== null) continue;
     }
     if (page.hasMore) await updateSyncState(syncState, { isPullIncomplete: true });
-    await mergeRecords(recordStore, page.records);
+    await mergeRecords(context, page.records);
     await syncState.updateValue((state) => advanceState(state, page));
     if (!page.hasMore) return page;
   }

@@ -1,4 +1,5 @@
 import { buildHardwareItem, buildMaterial, buildOrder } from "../../test/builders";
+import { createMemoryStorage } from "../../test/memory-storage";
 import { createJsonResponse, MemoryServer } from "../../test/sync/memory-server";
 import { TestDevice } from "../../test/sync/test-device";
 import { loseResponse } from "../../test/sync/test-network";
@@ -76,6 +77,22 @@ it("lists an edit that another device pushed between the pull and the push", asy
   await device.sync();
 
   expect(listServerRecords()).toMatchObject([{ name: "Later" }]);
+  expect(device.listReplacedEdits()).toMatchObject([{ replacedVersion: { name: "Earlier" } }]);
+});
+
+it("lists the edit of a phone that was restored from this one's backup", async () => {
+  const { id } = await device.recordStore.saveRecord("materials", buildMaterial());
+  await device.sync();
+  const copy = await TestDevice.create(server, createMemoryStorage(new Map(device.storage.values)));
+  copy.advanceClock(1000);
+  await copy.editRecord("materials", id, { name: "Earlier" });
+  await copy.signIn(EMAIL);
+  await copy.sync();
+  device.advanceClock(2000);
+  await device.editRecord("materials", id, { name: "Later" });
+
+  await device.sync();
+
   expect(device.listReplacedEdits()).toMatchObject([{ replacedVersion: { name: "Earlier" } }]);
 });
 

@@ -1,13 +1,14 @@
 import { COLLECTION_NAMES, type CollectionName, type RecordLists } from "../records/collections";
 import type { RecordEntry } from "../storage/record-entry";
 import type { RecordStore } from "../storage/record-store";
-import { getVersionKey } from "./conflicts/version-key";
-import { mergeRecords } from "./pull-changes";
+import { getVersionId, getVersionKey } from "./conflicts/version-key";
+import { mergeRecords } from "./merge-records";
 import { groupByCollection, type OutgoingRecord, splitIntoBatches } from "./push-batches";
 import { getRecordKey } from "./record-key";
 import { isRequestError } from "./requests/request-error";
 import { pushBatch, type PushResult } from "./requests/sync-requests";
 import type { SyncContext } from "./sync-context";
+import { updateSyncState } from "./sync-state";
 
 /** The rejection reason of a record that exceeds the server's body cap by itself. */
 export const RECORD_TOO_LARGE = "recordTooLarge";
@@ -75,7 +76,7 @@ async function sendBatch(context: SyncContext, batch: OutgoingRecord[]): Promise
     result = { superseded: groupByCollection([]), unreadableKeys: [], rejected };
   }
 
-  await mergeRecords(recordStore, result.superseded);
+  await mergeRecords(context, result.superseded);
   for (const collection of COLLECTION_NAMES) {
     await storeOutcomes(recordStore, collection, sentRecords, result);
   }
@@ -90,9 +91,17 @@ async function sendHalves(context: SyncContext, batch: OutgoingRecord[]): Promis
 
 /** Pushes every pending record. Rejected ones go again, since the server may have been updated. */
 export async function pushChanges(context: SyncContext): Promise<{ supersededCount: number }> {
+  const { syncState } = context;
+  const earlierVersionIds = syncState.getValue().unconfirmedVersionIds;
   let supersededCount = 0;
   for (const batch of splitIntoBatches(listOutgoingRecords(context))) {
+    // Stored first, so that a pull recognises these versions if the response never arrives.
+    const versionIds = [...earlierVersionIds, ...batch.map(({ record }) => getVersionId(record))];
+    await updateSyncState(syncState, { unconfirmedVersionIds: [...new Set(versionIds)] });
     supersededCount += await sendBatch(context, batch);
+  }
+  if (syncState.getValue().unconfirmedVersionIds.length > 0) {
+    await updateSyncState(syncState, { unconfirmedVersionIds: [] });
   }
   return { supersededCount };
 }

@@ -20,6 +20,8 @@ const syncStateSchema = z.object({
   unreadableKeys: z.array(z.string()),
   /** The cursor from which a pull returns the unreadable records again. */
   unreadableCursor: z.string().nullable(),
+  /** The `getVersionId` of each pushed version whose response has not been stored. */
+  unconfirmedVersionIds: z.array(z.string()),
   lastSyncedAt: z.string().nullable(),
 });
 
@@ -39,6 +41,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   session: "signedOut",
   email: null,
   ownerEmail: null,
+  unconfirmedVersionIds: [],
   ...EMPTY_PROGRESS,
 };
 

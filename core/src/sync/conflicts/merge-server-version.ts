@@ -6,7 +6,12 @@ import {
   PROFILE_ID,
 } from "../../workshop/business-profile";
 import { hasSameContent } from "./record-differences";
-import { getVersionKey } from "./version-key";
+import { getVersionId, getVersionKey } from "./version-key";
+
+export interface LocalDevice {
+  deviceId: string;
+  unconfirmedVersionIds: ReadonlySet<string>;
+}
 
 /** True for the profile of an onboarding in which the owner typed no rate. */
 function isBlankProfile(record: RecordMetadata): boolean {
@@ -48,21 +53,34 @@ function acceptServerVersion<T extends RecordMetadata>(
   );
 }
 
+/**
+ * True when the local version was made after seeing `serverVersion`. This device's id is no proof,
+ * because a phone restored from its backup has the same id.
+ */
+function isPredecessor<T extends RecordMetadata>(
+  serverVersion: T,
+  { record, serverVersionKey = "" }: RecordEntry<T>,
+  { deviceId, unconfirmedVersionIds }: LocalDevice,
+): boolean {
+  const versionKey = getVersionKey(serverVersion);
+  if (serverVersion.updatedBy === deviceId) {
+    return versionKey <= serverVersionKey || unconfirmedVersionIds.has(getVersionId(serverVersion));
+  }
+  return versionKey === serverVersionKey || serverVersion.updatedBy === record.updatedBy;
+}
+
 function keepLocalVersion<T extends RecordMetadata>(
   entry: RecordEntry<T>,
   serverVersion: T,
-  deviceId: string,
+  device: LocalDevice,
 ): RecordEntry<T> {
-  const { record, replacedVersions } = entry;
-  const serverVersionKey = getVersionKey(serverVersion);
-  if (entry.isPending && entry.serverVersionKey === serverVersionKey) return entry;
-
-  const isPredecessor = [deviceId, record.updatedBy].includes(serverVersion.updatedBy);
+  const { record, replacedVersions, serverVersionKey = "" } = entry;
+  const versionKey = getVersionKey(serverVersion);
   return {
     ...entry,
     isPending: true,
-    serverVersionKey,
-    replacedVersions: isPredecessor
+    serverVersionKey: versionKey > serverVersionKey ? versionKey : serverVersionKey,
+    replacedVersions: isPredecessor(serverVersion, entry, device)
       ? replacedVersions
       : keepLoser(replacedVersions, serverVersion, record),
   };
@@ -70,20 +88,20 @@ function keepLocalVersion<T extends RecordMetadata>(
 
 /**
  * Merges the version that the server holds into the local entry. The last `updatedAt` wins, and on
- * a tie the server's version does. Returns `entry` itself when there is nothing to write.
+ * a tie the server's version does. Returns `entry` itself when it already holds that version.
  */
 export function mergeServerVersion<T extends RecordMetadata>(
   entry: RecordEntry<T> | undefined,
   serverVersion: T,
-  deviceId: string,
+  device: LocalDevice,
 ): RecordEntry<T> {
   if (entry === undefined) return createSyncedEntry(serverVersion, []);
   if (entry.record.updatedAt > serverVersion.updatedAt) {
-    return keepLocalVersion(entry, serverVersion, deviceId);
+    return keepLocalVersion(entry, serverVersion, device);
   }
   const isUnchanged =
     !entry.isPending &&
     getVersionKey(entry.record) === getVersionKey(serverVersion) &&
     hasSameContent(entry.record, serverVersion);
-  return isUnchanged ? entry : acceptServerVersion(entry, serverVersion, deviceId);
+  return isUnchanged ? entry : acceptServerVersion(entry, serverVersion, device.deviceId);
 }

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, type CollectionName, type RecordOf } from "../../reco
 import { applyLocalEdit } from "../../storage/local-edit";
 import type { EntryMaps, RecordEntry } from "../../storage/record-entry";
 import type { RecordStore } from "../../storage/record-store";
-import { getVersionKey } from "./version-key";
+import { getVersionId, getVersionKey } from "./version-key";
 
 export interface ReplacedEditOf<C extends CollectionName> {
   /** Unique among all replaced edits. */
@@ -20,7 +20,7 @@ export function listReplacedEdits(entries: EntryMaps): ReplacedEdit[] {
   for (const collection of COLLECTION_NAMES) {
     for (const { record, replacedVersions } of entries[collection].values()) {
       for (const replacedVersion of replacedVersions) {
-        const key = `${collection} ${record.id} ${getVersionKey(replacedVersion)}`;
+        const key = `${collection} ${getVersionId(replacedVersion)}`;
         edits.push({ key, collection, currentVersion: record, replacedVersion } as ReplacedEdit);
       }
     }

@@ -1,11 +1,7 @@
 import type { CollectionName, RecordOf } from "../../../src/records/collections";
-import { getVersionKey } from "../../../src/sync/conflicts/version-key";
+import { getVersionId } from "../../../src/sync/conflicts/version-key";
 
 export type AnyRecord = RecordOf<CollectionName>;
-
-export function getVersionId(record: AnyRecord): string {
-  return `${record.id} ${getVersionKey(record)}`;
-}
 
 /** Which version each edit was made from. The devices themselves keep no such history. */
 export class EditHistory {

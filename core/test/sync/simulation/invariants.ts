@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 
 import { hasSameContent } from "../../../src/sync/conflicts/record-differences";
+import { getVersionId } from "../../../src/sync/conflicts/version-key";
 import { calculateSpoolGramsLeft, calculateUsedGrams } from "../../../src/workshop/stock";
-import { type AnyRecord, getVersionId } from "./edit-history";
+import type { AnyRecord } from "./edit-history";
 import type { SimulationOutcome } from "./run-simulation";
 
 function findDivergence({ devices, serverRecords }: SimulationOutcome): string[] {
