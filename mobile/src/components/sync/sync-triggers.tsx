@@ -9,6 +9,9 @@ import { toast } from "sonner-native";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useStores } from "@/store/stores-context";
 
+/** Only one toast shows at a time, so this one follows the toast of the save or sign-in. */
+const REPLACED_TOAST_DELAY_MS = 2000;
+
 function useSyncAfterEdits(): void {
   const { recordStore, syncEngine } = useStores();
 
@@ -55,11 +58,19 @@ function useReplacedEditToast(): void {
 
   useEffect(() => {
     let knownCount = listReplacedEdits(recordStore.state.getState().entries).length;
-    return recordStore.state.subscribe(({ entries }) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = recordStore.state.subscribe(({ entries }) => {
       const editCount = listReplacedEdits(entries).length;
-      if (editCount > knownCount) toast.info(t("sync.replaced.toast"));
+      if (editCount !== knownCount) clearTimeout(timer);
+      if (editCount > knownCount) {
+        timer = setTimeout(() => toast.info(t("sync.replaced.toast")), REPLACED_TOAST_DELAY_MS);
+      }
       knownCount = editCount;
     });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
   }, [recordStore, t]);
 }
 

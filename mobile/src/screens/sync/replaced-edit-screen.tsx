@@ -91,4 +91,4 @@ export function ReplacedEditScreen(props: ScreenProps<"ReplacedEdit">): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "48%" } });

@@ -1,6 +1,7 @@
 import type { Job } from "@layerworth/core/orders/job";
 import { calculateGramsByLine, calculatePurgeGrams } from "@layerworth/core/orders/job-usage";
 import type { Order } from "@layerworth/core/orders/order";
+import { formatOrderNumber } from "@layerworth/core/orders/order-number";
 
 import { describePricingSettings } from "./describe-profile";
 import type { DescriptionContext, FieldDescription, FieldValue } from "./field-description";
@@ -19,10 +20,10 @@ function describeJob(job: Job, { t, formatter }: DescriptionContext): FieldDescr
   const plateCount = job.plates > 1 ? `${formatter.formatNumber(job.plates)} × ` : "";
   return [
     [t("shared.field.name"), job.name],
-    [t("sync.field.quantity"), { amount: formatter.formatNumber(job.quantity) }],
-    [t("sync.field.printer"), job.printer?.name ?? ""],
+    [t("calculator.quantity"), { amount: formatter.formatNumber(job.quantity) }],
+    [t("calculator.printer"), job.printer?.name ?? ""],
     [
-      t("sync.field.printTime"),
+      t("calculator.printTime"),
       { amount: plateCount + formatter.formatDuration(job.printMinutes) },
     ],
     [t("shared.breakdown.material"), materials.join("\n")],
@@ -30,7 +31,7 @@ function describeJob(job: Job, { t, formatter }: DescriptionContext): FieldDescr
     [t("shared.breakdown.labor"), labor.join("\n")],
     [t("shared.breakdown.hardware"), hardware.join("\n")],
     [t("shared.breakdown.buffer"), { amount: formatter.formatPercentage(job.failurePct) }],
-    [t("sync.field.markup"), { amount: formatter.formatPercentage(job.markupPct) }],
+    [t("calculator.markupPct"), { amount: formatter.formatPercentage(job.markupPct) }],
   ];
 }
 
@@ -45,26 +46,26 @@ export function describeOrder(order: Order, context: DescriptionContext): FieldD
   );
   const jobFields = order.jobs.flatMap((job, index) =>
     describeJob(job, context).map(([label, value]): FieldDescription => {
-      return [`${t("sync.field.job", { number: index + 1 })} · ${label}`, value];
+      return [`${t("orders.job.defaultName", { number: index + 1 })} · ${label}`, value];
     }),
   );
 
   return [
-    [t("sync.field.number"), { amount: String(order.number) }],
-    [t("sync.field.title"), order.title],
-    [t("sync.field.client"), order.clientName],
-    [t("documentsUi.profile.contact"), order.clientContact],
-    [t("sync.field.status"), t(`shared.status.${order.declinedAt ? "declined" : order.status}`)],
-    [t("sync.field.deadline"), formatter.formatDate(order.deadline)],
+    [t("sync.field.number"), { amount: formatOrderNumber(order.number) }],
+    [t("orders.form.title"), order.title],
+    [t("orders.form.client"), order.clientName],
+    [t("orders.form.contact"), order.clientContact],
+    [t("orders.detail.status"), t(`shared.status.${order.declinedAt ? "declined" : order.status}`)],
+    [t("orders.deadline.label"), formatter.formatDate(order.deadline)],
     [t("shared.breakdown.price"), describeMoney(order.snapshot.price)],
     [t("shared.breakdown.net"), describeMoney(order.snapshot.net)],
-    [t("sync.field.payments"), payments.join("\n")],
-    [t("sync.field.notes"), order.notes],
-    [t("sync.field.channel"), t(`shared.channel.${order.channel}`)],
+    [t("orders.payments.title"), payments.join("\n")],
+    [t("orders.form.notes"), order.notes],
+    [t("orders.form.channel"), t(`shared.channel.${order.channel}`)],
     [t("workshop.business.depositPct"), { amount: formatter.formatPercentage(order.depositPct) }],
     [t("shared.breakdown.discount"), { amount: formatter.formatPercentage(order.discountPct) }],
     [t("shared.breakdown.shipping"), describeMoney(order.shippingCost)],
-    [t("sync.field.agreedPrice"), describeMoney(order.priceOverride)],
+    [t("orders.form.agreedPrice"), describeMoney(order.priceOverride)],
     ...jobFields,
     ...describePricingSettings(order.pricingSettings, context),
   ];

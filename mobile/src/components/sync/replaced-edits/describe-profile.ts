@@ -39,7 +39,7 @@ export function describeProfile(
   return [
     ...describePricingSettings(profile, context),
     [t("shared.breakdown.buffer"), { amount: formatter.formatPercentage(profile.failurePct) }],
-    [t("sync.field.markup"), { amount: formatter.formatPercentage(profile.markupPct) }],
+    [t("calculator.markupPct"), { amount: formatter.formatPercentage(profile.markupPct) }],
     [t("workshop.business.depositPct"), { amount: formatter.formatPercentage(profile.depositPct) }],
     [t("documentsUi.profile.name"), profile.name],
     [t("documentsUi.logo.label"), logoHash === null ? "" : { logoHash }],

@@ -83,7 +83,8 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): R
       }
     >
       <StepHeading icon={MailCheck} title={t("sync.signIn.codeHeading")}>
-        {t("sync.signIn.codeMessage")} <Text variant="bodyStrong">{email}</Text>
+        {`${t("sync.signIn.codeMessage")}\n`}
+        <Text variant="bodyStrong">{email}</Text>
       </StepHeading>
       <CodeInput
         label={t("sync.signIn.code")}
@@ -93,17 +94,18 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): R
         onChangeCode={changeCode}
       />
       <Row wrap justify="space-between" style={{ marginHorizontal: -SPACING.sm, rowGap: 0 }}>
-        <Button
-          variant="ghost"
-          label={
-            remainingSeconds > 0
-              ? t("sync.signIn.resendIn", { seconds: remainingSeconds })
-              : t("sync.signIn.resend")
-          }
-          isDisabled={remainingSeconds > 0}
-          isLoading={resending.isRunning}
-          onPress={resending.run}
-        />
+        {remainingSeconds > 0 ? (
+          <Text tone="neutral" style={{ marginHorizontal: SPACING.sm }}>
+            {t("sync.signIn.resendIn", { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="ghost"
+            label={t("sync.signIn.resend")}
+            isLoading={resending.isRunning}
+            onPress={resending.run}
+          />
+        )}
         <Button variant="ghost" label={t("sync.signIn.changeEmail")} onPress={onChangeEmail} />
       </Row>
     </Screen>

@@ -1,5 +1,6 @@
 import { PRIVACY_PATH, TERMS_PATH } from "@layerworth/core/api/api-client";
 import { isValidEmail, normalizeEmail } from "@layerworth/core/sync/credentials";
+import { SPACING } from "@layerworth/core/theme/tokens";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { type ReactElement, useState } from "react";
@@ -66,6 +67,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       </StepHeading>
       <TextInput
         label={t("sync.signIn.email")}
+        placeholder={t("sync.signIn.emailPlaceholder")}
         value={typedEmail}
         error={errorMessage}
         onChangeText={(text) => {
@@ -80,19 +82,19 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         inputMode="email"
         returnKeyType="send"
       />
-      <Stack gap="none" style={{ marginTop: "auto" }}>
-        <Text variant="caption" tone="neutral" align="center">
+      <Stack gap="none">
+        <Text variant="caption" tone="neutral">
           {t("sync.signIn.privacyNote")}
         </Text>
-        <Row justify="center" wrap>
+        <Row wrap style={{ marginHorizontal: -SPACING.sm, rowGap: 0 }}>
           <Button
             variant="ghost"
-            label={t("sync.signIn.terms")}
+            label={t("account.terms")}
             onPress={() => openLink(apiUrl + TERMS_PATH)}
           />
           <Button
             variant="ghost"
-            label={t("sync.signIn.privacy")}
+            label={t("account.privacy")}
             onPress={() => openLink(apiUrl + PRIVACY_PATH)}
           />
         </Row>
