@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
 import { randomUUID } from "node:crypto";
 
 import { COLLECTION_NAMES, type RecordLists } from "@layerworth/core/records/collections";

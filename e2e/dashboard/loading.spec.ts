@@ -92,3 +92,17 @@ test("keeps the records and warns while the server is unreachable", async ({
   await page.context().setOffline(false);
   await expect(page.getByText("may be out of date")).toBeHidden();
 });
+
+test("keeps the overview when the chart's code cannot be loaded", async ({
+  page,
+  openDashboard,
+  allowFailedRequests,
+}) => {
+  allowFailedRequests();
+  await page.route("**/history-chart-*.js", (route) => route.abort());
+
+  await openDashboard("/", { orders: [buildOrder({ status: "done" })] });
+
+  await expect(page.getByText("The chart could not be loaded")).toBeVisible();
+  await expect(page.getByRole("link", { name: "Revenue" })).toContainText("$2.00");
+});

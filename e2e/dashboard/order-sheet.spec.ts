@@ -143,7 +143,7 @@ test("corrects a payment", async ({ page }) => {
   await page.getByLabel("Amount").fill("12,5");
   await getButton(page, "Save payment").click();
 
-  await expect(getRegion(page, "Payments")).toContainText(/Part paid\D*67.50/);
+  await expect(getRegion(page, "Payments")).toContainText(/Partly paid\D*67.50/);
 });
 
 test("removes a payment after confirmation", async ({ page }) => {

@@ -1,16 +1,5 @@
-import {
-  type ColumnDef,
-  createSortedRowModel,
-  rowSortingFeature,
-  tableFeatures,
-} from "@tanstack/react-table";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-
-export const TABLE_FEATURES = tableFeatures({
-  rowSortingFeature,
-  sortedRowModel: createSortedRowModel(),
-});
 
 const VISIBILITY_CLASSES = {
   small: "@max-lg:hidden",
@@ -37,24 +26,4 @@ export function getColumnClasses<T>({ kind, minTableWidth }: Column<T>): string 
     kind === "amount" ? "text-right" : "text-left",
     minTableWidth && VISIBILITY_CLASSES[minTableWidth],
   );
-}
-
-export function createColumnDefinitions<T extends object>(
-  columns: readonly Column<T>[],
-  locale: string,
-): ColumnDef<typeof TABLE_FEATURES, T>[] {
-  const collator = new Intl.Collator(locale, { numeric: true });
-  return columns.map(({ id, getSortValue, kind }) => ({
-    id,
-    accessorFn: getSortValue,
-    sortDescFirst: kind === "amount",
-    sortUndefined: false,
-    sortFn: (firstRow, secondRow) => {
-      const first = firstRow.getValue<string | number>(id);
-      const second = secondRow.getValue<string | number>(id);
-      if (first === second) return 0;
-      if (typeof first === "string") return collator.compare(first, second as string);
-      return first - (second as number);
-    },
-  }));
 }

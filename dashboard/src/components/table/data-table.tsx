@@ -1,45 +1,50 @@
-import { type ColumnSort, useTable } from "@tanstack/react-table";
 import { clsx } from "clsx";
 import { type LucideIcon, SearchX } from "lucide-react";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormatter } from "../../i18n/locale-provider";
 import { IconButton } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
-import { type Column, createColumnDefinitions, getColumnClasses, TABLE_FEATURES } from "./columns";
+import { type Column, getColumnClasses } from "./columns";
 import { HeaderCell } from "./header-cell";
 import { getLastPageIndex, PAGE_SIZE, Pagination } from "./pagination";
+import { type SortDirection, sortRows } from "./sort-rows";
 
 interface DataTableProps<T> {
   label: string;
   /** `rows` and `columns` must keep their identity between renders, or each render sorts again. */
   rows: readonly T[];
   columns: readonly Column<T>[];
-  initialSort: ColumnSort;
+  /** The subset of `rows` to show. It is applied after sorting, so that a search does not sort. */
+  matchingRows: readonly T[];
+  initialSort: { columnId: string; direction: SortDirection };
   /** The table returns to its first page when this changes. */
   filterKey: string;
   rowAction: { icon: LucideIcon; getLabel(row: T): string; onSelect(row: T): void };
 }
 
-export function DataTable<T extends { id: string }>(props: DataTableProps<T>): ReactNode {
-  const { label, rows, columns, initialSort, filterKey, rowAction } = props;
+export function DataTable<T>(props: DataTableProps<T>): ReactNode {
+  const { label, rows, matchingRows, columns, initialSort, filterKey, rowAction } = props;
   const { t } = useTranslation();
-  const { locale } = useFormatter();
+  const [sort, setSort] = useState(initialSort);
   const [page, setPage] = useState({ filterKey, index: 0 });
   if (page.filterKey !== filterKey) setPage({ filterKey, index: 0 });
 
-  const table = useTable({
-    features: TABLE_FEATURES,
-    data: rows,
-    columns: useMemo(() => createColumnDefinitions(columns, locale), [columns, locale]),
-    initialState: { sorting: [initialSort] },
-    enableSortingRemoval: false,
-  });
-  const pageIndex = Math.min(page.index, getLastPageIndex(rows.length));
-  const pageRows = table
-    .getRowModel()
-    .rows.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);
+  const sortedRows = useMemo(() => {
+    const column = columns.find(({ id }) => id === sort.columnId)!;
+    return sortRows(rows, column.getSortValue, sort.direction);
+  }, [rows, columns, sort]);
+  const matches = useMemo(() => new Set(matchingRows), [matchingRows]);
+  const pageIndex = Math.min(page.index, getLastPageIndex(matches.size));
+  const pageRows = sortedRows
+    .filter((row) => matches.has(row))
+    .slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);
+
+  function toggleSort({ id, kind }: Column<T>): void {
+    const isDescending = id === sort.columnId ? sort.direction === "ascending" : kind === "amount";
+    setSort({ columnId: id, direction: isDescending ? "descending" : "ascending" });
+    setPage({ filterKey, index: 0 });
+  }
 
   return (
     <div className="@container overflow-hidden rounded-card border bg-card">
@@ -51,11 +56,8 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
                 <HeaderCell
                   key={column.id}
                   column={column}
-                  direction={table.getColumn(column.id)!.getIsSorted()}
-                  onSort={() => {
-                    table.getColumn(column.id)!.toggleSorting();
-                    setPage({ filterKey, index: 0 });
-                  }}
+                  direction={column.id === sort.columnId ? sort.direction : undefined}
+                  onSort={() => toggleSort(column)}
                 />
               ))}
               <th scope="col">
@@ -64,10 +66,10 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
             </tr>
           </thead>
           <tbody className="divide-y">
-            {pageRows.map(({ original: row }) => (
-              // The row's button is the keyboard's way in, and its click bubbles to the row.
+            {/* Rows hold no state, and an index key lets a sort reuse their elements. */}
+            {pageRows.map((row, index) => (
               <tr
-                key={row.id}
+                key={index}
                 onClick={() => rowAction.onSelect(row)}
                 className="h-14 cursor-pointer hover:bg-raised/50"
               >
@@ -83,6 +85,7 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
                     {column.renderCell(row)}
                   </td>
                 ))}
+                {/* For the keyboard. The button's click bubbles to the row. */}
                 <td className="w-px px-2 @max-lg:px-0">
                   <IconButton icon={rowAction.icon} label={rowAction.getLabel(row)} />
                 </td>
@@ -91,7 +94,7 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
           </tbody>
         </table>
       </div>
-      {rows.length === 0 ? (
+      {matches.size === 0 ? (
         <EmptyState
           icon={SearchX}
           title={t("table.noMatchTitle")}
@@ -100,7 +103,7 @@ export function DataTable<T extends { id: string }>(props: DataTableProps<T>): R
       ) : (
         <Pagination
           pageIndex={pageIndex}
-          rowCount={rows.length}
+          rowCount={matches.size}
           onChange={(index) => setPage({ filterKey, index })}
         />
       )}

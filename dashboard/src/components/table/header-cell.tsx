@@ -3,23 +3,18 @@ import { ArrowDown, ArrowUp } from "lucide-react";
 import type { ReactNode } from "react";
 
 import { type Column, getColumnClasses } from "./columns";
-
-const ARIA_SORT = { asc: "ascending", desc: "descending" } as const;
+import type { SortDirection } from "./sort-rows";
 
 interface HeaderCellProps<T> {
   column: Column<T>;
-  direction: false | "asc" | "desc";
+  direction: SortDirection | undefined;
   onSort(): void;
 }
 
 export function HeaderCell<T>({ column, direction, onSort }: HeaderCellProps<T>): ReactNode {
-  const Arrow = direction === "desc" ? ArrowDown : ArrowUp;
+  const Arrow = direction === "descending" ? ArrowDown : ArrowUp;
   return (
-    <th
-      scope="col"
-      aria-sort={direction ? ARIA_SORT[direction] : undefined}
-      className={getColumnClasses(column)}
-    >
+    <th scope="col" aria-sort={direction} className={getColumnClasses(column)}>
       <button
         type="button"
         onClick={onSort}

@@ -6,7 +6,7 @@ const RING = { cx: 18, cy: 18, r: 12, fill: "none", pathLength: 1 };
 export function SpoolRing({ colour, fraction }: { colour: string; fraction: number }): ReactNode {
   return (
     <svg viewBox="0 0 36 36" aria-hidden className="size-9 shrink-0 -rotate-90">
-      <circle {...RING} strokeWidth={8} className="stroke-input-border/20" />
+      <circle {...RING} strokeWidth={8} className="stroke-input-border/30" />
       <circle {...RING} strokeWidth={8} stroke={colour} strokeDasharray={`${fraction} 1`} />
       <circle {...RING} r={16.5} className="stroke-input-border" />
       <circle {...RING} r={7.5} className="stroke-input-border" />

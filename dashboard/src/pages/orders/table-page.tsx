@@ -31,7 +31,10 @@ export function TablePage(): ReactNode {
     () => filterOrders(orders, filter, today),
     [orders, filter, today],
   );
-  const rows = useMemo(() => searchOrders(filteredOrders, query), [filteredOrders, query]);
+  const matchingOrders = useMemo(
+    () => searchOrders(filteredOrders, query),
+    [filteredOrders, query],
+  );
   const columns = useMemo(() => createOrderColumns(t, formatter, today), [t, formatter, today]);
   const filterOptions = ORDER_FILTERS.map((value) => ({
     value,
@@ -52,15 +55,16 @@ export function TablePage(): ReactNode {
             value={filter}
             onChange={({ target }) => setSearchParams({ filter: target.value }, { replace: true })}
           />
-          <ExportMenu orders={rows} />
+          <ExportMenu orders={matchingOrders} />
         </>
       }
     >
       <DataTable
         label={t("shared.collection.orders")}
-        rows={rows}
+        rows={filteredOrders}
+        matchingRows={matchingOrders}
         columns={columns}
-        initialSort={{ id: "number", desc: true }}
+        initialSort={{ columnId: "number", direction: "descending" }}
         filterKey={`${filter}:${query}`}
         rowAction={{
           icon: ChevronRight,

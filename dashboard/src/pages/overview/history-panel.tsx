@@ -7,14 +7,29 @@ import { EmptyState } from "../../components/ui/empty-state";
 import { Panel } from "../../components/ui/panel";
 import { useFormatter } from "../../i18n/locale-provider";
 
-const HistoryChart = lazy(async () => ({
-  default: (await import("./history-chart")).HistoryChart,
-}));
-
 export interface HistoryProps {
   history: MonthMetrics[];
   currency: string;
 }
+
+function UnavailableChart(_props: HistoryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={ChartColumn}
+      title={t("overview.chartUnavailable")}
+      description={t("crash.description")}
+    />
+  );
+}
+
+// The import fails offline or after a deployment, which must not take the whole page down.
+const HistoryChart = lazy(() =>
+  import("./history-chart").then(
+    (module) => ({ default: module.HistoryChart }),
+    () => ({ default: UnavailableChart }),
+  ),
+);
 
 /** The chart's figures for a screen reader. */
 function HistoryTable({ history, currency }: HistoryProps): ReactNode {

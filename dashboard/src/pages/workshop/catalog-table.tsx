@@ -51,9 +51,10 @@ export function CatalogTable<T extends { id: string; name: string; type?: string
       </div>
       <DataTable
         label={t(`shared.collection.${collection}`)}
-        rows={matchingRows}
+        rows={rows}
+        matchingRows={matchingRows}
         columns={columns}
-        initialSort={{ id: "name", desc: false }}
+        initialSort={{ columnId: "name", direction: "ascending" }}
         filterKey={query}
         rowAction={{
           icon: Pencil,
