@@ -2,8 +2,15 @@ import { type CollectionName, RECORD_SCHEMAS, type RecordOf } from "../records/c
 import { getNextUpdatedAt, type RecordMetadata } from "../records/record-metadata";
 import type { RecordEntry } from "./record-entry";
 
-function isSameVersion(first: RecordMetadata, second: RecordMetadata): boolean {
+export function isSameVersion(first: RecordMetadata, second: RecordMetadata): boolean {
   return first.updatedAt === second.updatedAt && first.updatedBy === second.updatedBy;
+}
+
+interface EditContext {
+  deviceId: string;
+  now: Date;
+  /** True when the stored version came from the server, whichever device id it carries. */
+  isStoredVersionReceived?: boolean;
 }
 
 /**
@@ -15,7 +22,7 @@ export function applyLocalEdit<C extends CollectionName>(
   collection: C,
   stored: RecordEntry<RecordOf<C>> | undefined,
   edited: RecordOf<C>,
-  { deviceId, now }: { deviceId: string; now: Date },
+  { deviceId, now, isStoredVersionReceived = false }: EditContext,
 ): RecordEntry<RecordOf<C>> {
   const storedUpdatedAt = stored?.record.updatedAt ?? edited.updatedAt;
   const latestUpdatedAt = storedUpdatedAt > edited.updatedAt ? storedUpdatedAt : edited.updatedAt;
@@ -26,7 +33,8 @@ export function applyLocalEdit<C extends CollectionName>(
   });
 
   const replacedVersions = [...(stored?.replacedVersions ?? [])];
-  if (stored && stored.record.updatedBy !== deviceId && !isSameVersion(stored.record, edited)) {
+  const isFromOtherDevice = isStoredVersionReceived || stored?.record.updatedBy !== deviceId;
+  if (stored && isFromOtherDevice && !isSameVersion(stored.record, edited)) {
     replacedVersions.push(stored.record);
   }
   return { ...stored, record, isPending: true, replacedVersions, rejectionErrors: null };

@@ -82,6 +82,31 @@ it("keeps another device's change that arrived while a form was open", async () 
   ]);
 });
 
+it("keeps a change from a cloned phone that has the same device id", async () => {
+  const opened = buildMaterial();
+  const { store } = await openStore({ materials: [opened] });
+  const arrived = { ...opened, updatedAt: "2027-03-10T00:00:00.000Z", updatedBy: store.deviceId };
+  await store.updateEntries("materials", (entries) => [
+    { ...entries.get(opened.id), record: arrived, isPending: false },
+  ]);
+
+  await store.saveRecord("materials", { ...opened, name: "Renamed" });
+
+  expect(store.state.getState().entries.materials.get(opened.id).replacedVersions).toEqual([
+    arrived,
+  ]);
+});
+
+it("finds no conflict between two of its own edits", async () => {
+  const opened = buildMaterial();
+  const { store } = await openStore({ materials: [opened] });
+
+  await store.saveRecord("materials", { ...opened, name: "First" });
+  await store.saveRecord("materials", { ...opened, name: "Second" });
+
+  expect(store.state.getState().entries.materials.get(opened.id).replacedVersions).toEqual([]);
+});
+
 it("drops the client's details from a deleted order", async () => {
   const order = buildOrder({ clientContact: "cafe@example.com", notes: "Back door" });
   const { store } = await openStore({ orders: [order] });

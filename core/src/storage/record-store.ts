@@ -11,7 +11,7 @@ import {
 import type { RecordMetadata } from "../records/record-metadata";
 import { migrateStorage } from "./format-version";
 import type { KeyValueStorage } from "./key-value-storage";
-import { applyLocalEdit } from "./local-edit";
+import { applyLocalEdit, isSameVersion } from "./local-edit";
 import {
   type EntryMap,
   type EntryMaps,
@@ -46,6 +46,8 @@ function listRecords<C extends CollectionName>(entries: EntryMap<C>): RecordOf<C
 export class RecordStore {
   readonly state: StoreApi<RecordState>;
   private readonly enqueue = createTaskQueue();
+  /** `updatedBy` does not tell these apart, because a cloned phone shares its original's id. */
+  private readonly receivedRecords = new WeakSet<RecordMetadata>();
 
   private constructor(
     private readonly dependencies: RecordStoreDependencies,
@@ -138,13 +140,28 @@ export class RecordStore {
         ]),
       );
       const nextEntries = new Map(entries[collection]);
-      for (const entry of changedEntries) nextEntries.set(entry.record.id, entry);
+      for (const entry of changedEntries) {
+        this.trackReceivedRecord(nextEntries.get(entry.record.id), entry);
+        nextEntries.set(entry.record.id, entry);
+      }
       this.state.setState({
         entries: { ...entries, [collection]: nextEntries },
         records: { ...records, [collection]: listRecords(nextEntries) },
       });
       return changedEntries;
     });
+  }
+
+  /** A new version that is not pending can only have come from the server. */
+  private trackReceivedRecord(
+    previous: RecordEntry<RecordMetadata> | undefined,
+    { record, isPending }: RecordEntry<RecordMetadata>,
+  ): void {
+    if (previous === undefined) return;
+    const isReceived = isSameVersion(previous.record, record)
+      ? this.receivedRecords.has(previous.record)
+      : !isPending;
+    if (isReceived) this.receivedRecords.add(record);
   }
 
   private async editRecord<C extends CollectionName>(
@@ -164,7 +181,10 @@ export class RecordStore {
     stored: RecordEntry<RecordOf<C>> | undefined,
     edited: RecordOf<C>,
   ): RecordEntry<RecordOf<C>> {
-    const now = this.dependencies.getCurrentTime();
-    return applyLocalEdit(collection, stored, edited, { deviceId: this.deviceId, now });
+    return applyLocalEdit(collection, stored, edited, {
+      deviceId: this.deviceId,
+      now: this.dependencies.getCurrentTime(),
+      isStoredVersionReceived: stored !== undefined && this.receivedRecords.has(stored.record),
+    });
   }
 }
