@@ -34,6 +34,12 @@ async function prepareRestore(bytes, phoneRecords = {}) {
   return { store, storage, logoStore, items, restore };
 }
 
+function mergeWithServer(store, serverMaterial) {
+  const entry = store.state.getState().entries.materials.get(serverMaterial.id);
+  const context = { deviceId: store.deviceId, unconfirmedVersionIds: new Set() };
+  return mergeServerVersion(entry, serverMaterial, context);
+}
+
 async function prepareMaterials(backupMaterial, phoneMaterial) {
   const bytes = await buildBackupFile({ materials: [backupMaterial] });
   return prepareRestore(bytes, { materials: phoneMaterial ? [phoneMaterial] : [] });
@@ -104,8 +110,7 @@ it.each([
 
   await restore(items);
 
-  const entry = store.state.getState().entries.materials.get(material.id);
-  expect(mergeServerVersion(entry, phoneMaterial, store.deviceId)).toMatchObject({
+  expect(mergeWithServer(store, phoneMaterial)).toMatchObject({
     isPending: true,
     record: { pricePerKg: 20, deleted: false, updatedAt: NOW.toISOString() },
   });
@@ -118,7 +123,7 @@ it("queues an added record for sync, without letting it overwrite later work on 
 
   const entry = store.state.getState().entries.materials.get(material.id);
   expect(entry.isPending).toBe(true);
-  expect(mergeServerVersion(entry, laterMaterial, store.deviceId).record).toEqual(laterMaterial);
+  expect(mergeWithServer(store, laterMaterial).record).toEqual(laterMaterial);
 });
 
 it("keeps an edit that was made after the preview", async () => {

@@ -61,5 +61,8 @@ export function matchHeader(header: string): HeaderMatches {
   )
     .filter(([field]) => isMoneyField(field))
     .map(([field, rank]): [ColumnField, number] => [field, rank + QUALIFIED_RANK_OFFSET]);
-  return new Map([...qualifiedMatches, ...listMatches(words, index)]);
+  const matches = new Map([...qualifiedMatches, ...listMatches(words, index)]);
+  // "Price per kg" is also "Price" with a unit, but it is no printer's or part's price.
+  if (matches.has("pricePerKg") || matches.has("spoolPrice")) matches.delete("price");
+  return matches;
 }

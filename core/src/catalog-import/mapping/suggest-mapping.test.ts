@@ -41,6 +41,8 @@ it.each([
   ["Remaining (%)", "materials"],
   ["Empty spool weight", "materials"],
   ["Price per litre", "materials"],
+  ["Price per kg", "hardware"],
+  ["Price per spool", "printers"],
 ])("leaves %s unmapped", async (header, target) => {
   expect(await listFields(`Name;${header}`, target)).toEqual(["name", null]);
 });
@@ -92,6 +94,7 @@ it.each([
   ["Type;Name\nPLA;A\nResin;B", "materials", "materials"],
   ["Type;Name;Price\nPLA;A;1\nPETG;B;1", "mixed", "materials"],
   ["Name;Price;Watts\nA;1;95", "mixed", "printers"],
+  ["Name;Price per kg\nA;1", "mixed", "materials"],
   ["Name;Price\nA;1", "mixed", "mixed"],
 ])("suggests a target for %j opened from %s", async (text, defaultTarget, expected) => {
   const { table, sheet } = await readSetup(text, defaultTarget);

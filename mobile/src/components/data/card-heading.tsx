@@ -5,7 +5,7 @@ import { useWindowDimensions } from "react-native";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 
-const MIN_TITLE_WIDTH = 128;
+const MIN_TITLE_WIDTH = 108;
 
 interface CardHeadingProps {
   title: string;
