@@ -1,7 +1,14 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@layerworth/core/theme/tokens";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
@@ -14,6 +21,7 @@ import { useTheme } from "@/theme/theme";
 
 import { Field, type FieldLabels, useInputBoxStyle } from "./field";
 import { SearchInput } from "./search-input";
+import { type ListSide, useListPlacement } from "./use-list-placement";
 
 const SEARCHABLE_OPTION_COUNT = 9;
 const LIST_MAX_HEIGHT = 320;
@@ -66,25 +74,34 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
   const { height: windowHeight } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null!);
   const anchorRef = useRef<View>(null);
-  const [position, setPosition] = useState<"top" | "bottom" | null>(null);
+  const [position, setPosition] = useState<ListSide | null>(null);
   const [query, setQuery] = useState("");
-  const boxStyle = useInputBoxStyle(position !== null, labels.error !== undefined);
+  const isOpen = position !== null;
+  const boxStyle = useInputBoxStyle(isOpen, labels.error !== undefined);
   const selectedOption = options.find((option) => option.value === value);
   const selectedLabel = selectedOption?.label ?? placeholder ?? t("common.choose");
   const isSearchable = options.length >= SEARCHABLE_OPTION_COUNT;
+  const placement = useListPlacement(position ?? "bottom", isSearchable);
 
   function openList(): void {
-    Keyboard.dismiss();
     anchorRef.current?.measureInWindow((_x, y) => {
       setPosition(y > windowHeight / 2 ? "top" : "bottom");
       dropdownRef.current.open();
     });
   }
 
+  // The page scrolls while the keyboard closes, which can move the field to the other half.
+  const repositionList = useEffectEvent(openList);
+  useEffect(() => {
+    if (!isOpen || isSearchable) return;
+    const subscription = Keyboard.addListener("keyboardDidHide", () => repositionList());
+    return () => subscription.remove();
+  }, [isOpen, isSearchable]);
+
   return (
     <Field {...labels}>
       <View ref={anchorRef} collapsable={false}>
-        <View aria-hidden={position === null} style={styles.anchor}>
+        <View aria-hidden={!isOpen} style={styles.anchor}>
           <Dropdown
             ref={dropdownRef}
             data={options.map((option) => ({
@@ -100,8 +117,9 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
             selectedTextProps={{ style: styles.hidden }}
             renderRightIcon={() => null}
             style={styles.dropdown}
-            mode={isSearchable ? "modal" : "default"}
-            dropdownPosition={isSearchable ? "bottom" : (position ?? "bottom")}
+            // The other modes depend on a guess that takes many low-density phones for tablets.
+            mode="auto"
+            dropdownPosition={position ?? "bottom"}
             backgroundColor={isSearchable ? colours.backdrop : undefined}
             inverted={false}
             autoScroll={false}
@@ -109,7 +127,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
             activeColor={colours.raised}
             containerStyle={[
               styles.list,
-              isSearchable && styles.searchableList,
+              placement,
               { backgroundColor: colours.card, borderColor: colours.inputBorder },
             ]}
             search={isSearchable}
@@ -130,9 +148,12 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
           role="combobox"
           aria-label={labels.label}
           aria-valuetext={selectedLabel}
-          aria-expanded={position !== null}
+          aria-expanded={isOpen}
           disabled={isDisabled}
-          onPress={openList}
+          onPress={() => {
+            Keyboard.dismiss();
+            openList();
+          }}
           style={[boxStyle, styles.trigger, isDisabled && { borderColor: colours.border }]}
         >
           <Row>
@@ -158,15 +179,7 @@ const styles = StyleSheet.create({
   dropdown: { flex: 1 },
   hidden: { display: "none" },
   trigger: { justifyContent: "center" },
-  list: { minWidth: 248, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
-  // Stays in the upper half of the screen, clear of the keyboard.
-  searchableList: {
-    width: "90%",
-    minWidth: 288,
-    height: LIST_MAX_HEIGHT + 40,
-    marginBottom: "auto",
-    marginTop: 64,
-  },
+  list: { borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
   search: { padding: SPACING.sm },
   option: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

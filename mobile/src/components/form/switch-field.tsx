@@ -22,7 +22,8 @@ export function SwitchField<Values extends FieldValues>({
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        // Switch ignores aria-label.
+        accessibilityLabel={label}
         value={field.value}
         onValueChange={field.onChange}
         trackColor={{ false: colours.inputBorder, true: colours.primary }}

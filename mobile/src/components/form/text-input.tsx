@@ -1,6 +1,15 @@
 import { SPACING } from "@layerworth/core/theme/tokens";
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
@@ -26,6 +35,7 @@ export interface TextInputProps extends FieldLabels, NativeTextInputProps {
 }
 
 export function TextInput({
+  ref,
   label,
   isLabelHidden,
   hint,
@@ -35,30 +45,47 @@ export function TextInput({
   trailing,
   isMono = false,
   isInvalid = false,
+  selectTextOnFocus = false,
   onBlur,
   style,
   ...inputProps
 }: TextInputProps): ReactElement {
+  const { t } = useTranslation();
   const { scheme, colours } = useTheme();
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(isFocused, isInvalid || error !== undefined);
   const singleLineProps: NativeTextInputProps = {
     returnKeyType: "next",
+    // iOS adds this key above a number pad, and would label it in English.
+    inputAccessoryViewButtonLabel: t("common.next"),
     submitBehavior: "submit",
     onSubmitEditing: () => KeyboardController.setFocusTo("next"),
   };
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    // iOS applies selectTextOnFocus after a tap, but not after the Next key.
+    if (selectTextOnFocus && Platform.OS === "ios") {
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    }
+  }
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <Row style={[boxStyle, inputProps.readOnly && { borderColor: colours.border }]}>
         {leading}
         <NativeTextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint ?? unit}
           keyboardAppearance={scheme}
           placeholderTextColor={colours.mutedText}
           cursorColor={colours.primary}
-          onFocus={() => setIsFocused(true)}
+          // Android selects again when a focused input moves, so the next digit would replace the last.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
+          onFocus={handleFocus}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

@@ -1,13 +1,13 @@
-import { SPACING, type Tone } from "@layerworth/core/theme/tokens";
+import type { Tone } from "@layerworth/core/theme/tokens";
 import type { LucideIcon } from "lucide-react-native";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { ScrollView } from "react-native";
 
 import { IconButton } from "./icon-button";
 import { LinkRow, RowGroup } from "./link-row";
+import { Overlay } from "./overlay";
 
 export interface MenuAction {
   icon: LucideIcon;
@@ -35,34 +35,21 @@ export function ActionMenu({ actions }: { actions: readonly MenuAction[] }): Rea
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Portal>
-          <Modal
-            visible
-            onDismiss={() => setIsOpen(false)}
-            overlayAccessibilityLabel={t("common.close")}
-            style={styles.overlay}
-            contentContainerStyle={styles.menu}
-          >
-            <ScrollView>
-              <RowGroup>
-                {actions.map((action) => (
-                  <LinkRow
-                    key={action.title}
-                    {...action}
-                    trailingIcon={null}
-                    onPress={() => runAction(action)}
-                  />
-                ))}
-              </RowGroup>
-            </ScrollView>
-          </Modal>
-        </Portal>
+        <Overlay position="bottom" onDismiss={() => setIsOpen(false)}>
+          <ScrollView>
+            <RowGroup>
+              {actions.map((action) => (
+                <LinkRow
+                  key={action.title}
+                  {...action}
+                  trailingIcon={null}
+                  onPress={() => runAction(action)}
+                />
+              ))}
+            </RowGroup>
+          </ScrollView>
+        </Overlay>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { justifyContent: "flex-end" },
-  menu: { margin: SPACING.lg, maxHeight: "85%", shadowColor: "transparent" },
-});

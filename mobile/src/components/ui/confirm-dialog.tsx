@@ -7,7 +7,6 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { playHaptic } from "@/services/haptics";
 
@@ -35,10 +34,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const request = requests[0];
 
-  const confirm = useCallback<Confirm>((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequests((queue) => [...queue, { ...options, resolve }]));
-  }, []);
+  const confirm = useCallback<Confirm>(
+    (options) =>
+      new Promise((resolve) => setRequests((queue) => [...queue, { ...options, resolve }])),
+    [],
+  );
 
   function answerRequest(isConfirmed: boolean): void {
     if (isConfirmed && request?.isDestructive) playHaptic("warning");

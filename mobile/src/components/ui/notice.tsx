@@ -44,7 +44,14 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps): Rea
   };
 
   return (
-    <Row gap="md" align="flex-start" aria-live="polite" style={[styles.notice, tint]}>
+    // Unless collapsable is false, the native view does not contain the text that it announces.
+    <Row
+      gap="md"
+      align="flex-start"
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.notice, tint]}
+    >
       <Icon icon={icon ?? ICON_BY_TONE[tone]} tone={tone} />
       <Stack gap="none" fill>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}

@@ -23,6 +23,7 @@ export function Text({
   align,
   fill = false,
   style,
+  "aria-live": liveRegion,
   ...props
 }: TextProps): ReactElement {
   const { colours } = useTheme();
@@ -31,6 +32,8 @@ export function Text({
 
   return (
     <NativeText
+      // React Native maps aria-live for View only.
+      accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
       style={[
         textStyle,
         { color: tone ? getToneColour(colours, tone) : colours.text, textAlign: align },
