@@ -1,7 +1,7 @@
 import { createApiClient } from "@layerworth/core/api/api-client";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import { deviceStorage } from "./device-storage";
 import { createFileService } from "./file-service";
 import { logoStore } from "./logo-store";
 import { PdfViewer } from "./pdf-viewer";
@@ -14,7 +14,7 @@ import { tokenStore } from "./token-store";
 export function createDeviceServices(serverAddress: string): Omit<Services, "billing"> {
   const apiUrl = serverAddress.replace(/\/+$/, "");
   return {
-    storage: AsyncStorage,
+    storage: deviceStorage,
     tokenStore,
     fileService: createFileService(),
     logoStore,

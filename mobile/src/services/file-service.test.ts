@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { createFileService } from "./file-service";
 
@@ -64,6 +64,19 @@ it("returns null when the picker is cancelled", async () => {
   expect(await createFileService().pickFile()).toBeNull();
 });
 
+it.each([
+  ["android", false],
+  ["ios", true],
+])("on %s, sets the picker's copyToCacheDirectory to %s", async (os, copyToCacheDirectory) => {
+  const platform = jest.replaceProperty(Platform, "OS", os);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await createFileService().pickFile();
+  platform.restore();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: ["*/*"], copyToCacheDirectory });
+});
+
 it("reads a range that passes the end of the file", async () => {
   const { source } = await openFile("file:///app/cache/picked");
 
@@ -105,4 +118,11 @@ it("reports the launch file only once", async () => {
   await receiveInitialUrl("content://chat/part.gcode", service);
 
   expect(await receiveInitialUrl("content://chat/part.gcode", service)).toEqual([]);
+});
+
+it("reports the launch file of a new activity in the same process", async () => {
+  const service = createFileService();
+  await receiveInitialUrl("content://chat/part.gcode", service);
+
+  expect(await receiveInitialUrl("content://chat/lid.gcode", service)).toHaveLength(1);
 });

@@ -1,20 +1,22 @@
 import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode, Paths } from "expo-file-system";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import type { FileReference, FileService, OpenedFile } from "./services";
 
 const FILE_URI_PATTERN = /^(file|content):\/\//;
 
 async function pickFile(mimeTypes: string[] = ["*/*"]): Promise<FileReference | null> {
-  // A cloud provider's own URI may not support random access, and a cached copy does.
-  const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  // Android's picker copies on the main thread, so a large or cloud file would freeze the app.
+  // There, `getSeekableFile` makes the copy in the background.
+  const copyToCacheDirectory = Platform.OS !== "android";
+  const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory });
   const asset = result.assets?.[0];
   return asset ? { uri: asset.uri, name: asset.name } : null;
 }
 
-/** Android opens another app's `content://` URI only as a stream, so it is copied first. */
+/** A `content://` URI may be readable only as a stream, so it is copied first. */
 async function getSeekableFile(uri: string): Promise<File> {
   if (!uri.startsWith("content://")) return new File(uri);
   const copy = new File(Paths.cache, randomUUID());
@@ -69,15 +71,18 @@ function getFileName(uri: string): string {
 }
 
 export function createFileService(): FileService {
-  let hasReportedInitialUrl = false;
+  let reportedInitialUrl: string | null = null;
 
   function subscribeToIncomingFiles(listener: (reference: FileReference) => void): () => void {
     const reportUrl = (uri: string | null): void => {
       if (uri !== null && FILE_URI_PATTERN.test(uri)) listener({ uri, name: getFileName(uri) });
     };
-    // Linking returns the launch URL for as long as the app runs.
-    if (!hasReportedInitialUrl) void Linking.getInitialURL().then(reportUrl);
-    hasReportedInitialUrl = true;
+    // Linking returns the launch URL on each call. It changes when Android starts a new activity
+    // in a process that is still running.
+    void Linking.getInitialURL().then((uri) => {
+      if (uri !== reportedInitialUrl) reportUrl(uri);
+      reportedInitialUrl = uri;
+    });
     const subscription = Linking.addEventListener("url", ({ url }) => reportUrl(url));
     return () => subscription.remove();
   }
