@@ -52,3 +52,29 @@ it("returns a currency's sign without the amount", () => {
 it("formats a day without shifting it by the time zone", () => {
   expect(english.formatDate("2027-03-01")).toBe("Mar 1, 2027");
 });
+
+describe("with the number format of Hermes on iOS", () => {
+  const { NumberFormat } = Intl;
+
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, "NumberFormat")
+      .mockImplementation(
+        (locale, options) =>
+          new NumberFormat(locale.replace(/-u-.*/, ""), { ...options, roundingMode: "halfEven" }),
+      );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it("rounds half a cent up", () => {
+    expect(new Formatter("en-US").formatMoney(0.125, "USD")).toBe("$0.13");
+  });
+
+  it("rounds a percentage half up", () => {
+    expect(new Formatter("en-US").formatPercentage(8.125)).toBe("8.13%");
+  });
+
+  it("uses Latin digits in a locale that has its own", () => {
+    expect(new Formatter("ar-EG").formatNumber(1234.5)).toBe("1,234.5");
+  });
+});

@@ -1,11 +1,29 @@
+import Big from "big.js";
+
 import { getCurrencyDecimals } from "../money/currencies";
-import { MAX_DECIMALS } from "../money/decimal";
+import { convertToNumber, MAX_DECIMALS } from "../money/decimal";
 import { parseLocalDate } from "./dates";
 
 /** Shown in place of a value that is unknown. */
 export const EMPTY_VALUE = "–";
 
 const NO_BREAK_SPACE = "\u00a0";
+
+type NumberOptions = Intl.NumberFormatOptions & { maximumFractionDigits: number };
+
+/** Number fields take Latin digits and months are Gregorian, whatever the locale's defaults. */
+function selectIntlLocale(locale: string): string {
+  const intlLocale = `${locale.replace(/-[ux]-.*$/, "")}-u-ca-gregory-nu-latn`;
+  // Hermes on iOS ignores "nu" in a number format.
+  return new Intl.NumberFormat(intlLocale).format(1) === "1" ? intlLocale : "en";
+}
+
+/** Rounds half up to the digits that are shown, because Hermes on iOS rounds half to even. */
+function roundForDisplay(value: number, { style, maximumFractionDigits }: NumberOptions): number {
+  if (Number.isInteger(value)) return value;
+  const decimals = maximumFractionDigits + (style === "percent" ? 2 : 0);
+  return convertToNumber(new Big(value).round(decimals, Big.roundHalfUp));
+}
 
 /** Formats numbers and dates for one locale. Intl objects are slow to create, so they are cached. */
 export class Formatter {
@@ -16,8 +34,7 @@ export class Formatter {
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   constructor(readonly locale: string) {
-    // Number fields take Latin digits and months are Gregorian, whatever the locale's defaults.
-    this.intlLocale = `${locale.replace(/-[ux]-.*$/, "")}-u-ca-gregory-nu-latn`;
+    this.intlLocale = selectIntlLocale(locale);
     const separators = this.formatNumber(1234567.5).replace(/\d/g, "");
     this.groupingSeparator = separators.charAt(0);
     this.decimalSeparator = separators.endsWith(",") ? "," : ".";
@@ -95,12 +112,12 @@ export class Formatter {
     });
   }
 
-  private applyNumberFormat(value: number, options: Intl.NumberFormatOptions): string {
+  private applyNumberFormat(value: number, options: NumberOptions): string {
     if (!Number.isFinite(value)) return EMPTY_VALUE;
     const key = JSON.stringify(options);
     const format = this.numberFormats.get(key) ?? new Intl.NumberFormat(this.intlLocale, options);
     this.numberFormats.set(key, format);
-    return format.format(value);
+    return format.format(roundForDisplay(value, options));
   }
 
   private applyDateFormat(date: string, options: Intl.DateTimeFormatOptions): string {
