@@ -32,10 +32,12 @@ const HERMES_MESSAGE = "Hermes, the phone's JavaScript engine, lacks this featur
 const hermesRules = {
   "no-restricted-properties": [
     "error",
-    ...["toSorted", "groupBy", "formatToParts", "formatRange"].map((property) => ({
-      property,
-      message: HERMES_MESSAGE,
-    })),
+    ...["toSorted", "groupBy", "formatToParts", "formatRange", "throwIfAborted"].map(
+      (property) => ({
+        property,
+        message: HERMES_MESSAGE,
+      }),
+    ),
     ...[
       "PluralRules",
       "RelativeTimeFormat",
@@ -45,19 +47,33 @@ const hermesRules = {
       "Locale",
       "supportedValuesOf",
     ].map((property) => ({ object: "Intl", property, message: HERMES_MESSAGE })),
-    { object: "AbortSignal", property: "timeout", message: HERMES_MESSAGE },
-    { object: "AbortSignal", property: "any", message: HERMES_MESSAGE },
-    { property: "throwIfAborted", message: HERMES_MESSAGE },
+    ...["toLocaleString", "toLocaleDateString", "toLocaleTimeString"].map((property) => ({
+      property,
+      message: "Hermes creates a native Intl object on each call. Use the Formatter.",
+    })),
+    { object: "Symbol", property: "species", message: HERMES_MESSAGE },
   ],
   "no-restricted-globals": [
     "error",
-    ...["WebAssembly", "crypto", "Worker", "Buffer", "document", "DOMParser", "localStorage"].map(
-      (name) => ({ name, message: HERMES_MESSAGE }),
-    ),
+    ...[
+      "WebAssembly",
+      "SharedArrayBuffer",
+      "Atomics",
+      "crypto",
+      "Worker",
+      "Buffer",
+      "document",
+      "DOMParser",
+      "localStorage",
+    ].map((name) => ({ name, message: HERMES_MESSAGE })),
   ],
   "no-restricted-syntax": [
     "error",
-    { selector: "Property[key.name=/^(signDisplay|notation)$/]", message: HERMES_MESSAGE },
+    {
+      selector: "Property[key.name=/^(signDisplay|notation|roundingMode)$/]",
+      message: HERMES_MESSAGE,
+    },
+    { selector: "Literal[regex.flags=/v/]", message: HERMES_MESSAGE },
     {
       selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
       message: "The phone's TextDecoder supports UTF-8 only.",
