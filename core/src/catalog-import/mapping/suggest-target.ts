@@ -1,3 +1,4 @@
+import { listDistinctCells } from "../cells/distinct-cells";
 import { findCategory, findMaterialType, findTechnology } from "../cells/keywords";
 import { CATALOG_COLLECTIONS, type CatalogCollection, type ImportTarget } from "../fields";
 import { getCellText } from "../workbook/sheet";
@@ -9,8 +10,8 @@ import type { Table } from "./table";
 function listNamedCategories(table: Table): CatalogCollection[] {
   const column = suggestMapping(table, "mixed").find(({ field }) => field === "category");
   if (column === undefined) return [];
-  const texts = new Set(table.rows.map((row) => getCellText(row[column.columnIndex])));
-  return [...texts]
+  return listDistinctCells(table.rows, column.columnIndex)
+    .cells.map(getCellText)
     .filter((text) => findTechnology(text) === null && findMaterialType(text) === null)
     .flatMap((text) => findCategory(text) ?? []);
 }
