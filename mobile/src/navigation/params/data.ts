@@ -1,5 +1,6 @@
 export type DataParams = {
   SpreadsheetImport: { target: "printers" | "materials" | "hardware" | "mixed" };
-  Export: undefined;
+  /** `month` (YYYY-MM) is the period to start on. */
+  Export: { month: string } | undefined;
   Backup: undefined;
 };

@@ -4,7 +4,7 @@ import { buildMaterial, buildOrder } from "@layerworth/core/test/builders";
 import { previewFile } from "@layerworth/core/test/spreadsheet-files";
 import { screen } from "@testing-library/react-native";
 
-import { openTab, press, selectOption } from "@test/interactions";
+import { openTab, press, pressElement, selectOption } from "@test/interactions";
 import { renderApp } from "@test/render-app";
 
 const orders = [
@@ -70,4 +70,17 @@ it("reports a share that fails", async () => {
   await press("Export orders");
 
   expect(await screen.findByText(/Could not share the file/)).toBeOnTheScreen();
+});
+
+it("starts on the month that the report shows", async () => {
+  await renderApp({ records: { orders } });
+  await openTab("Orders");
+  await pressElement(await screen.findByTestId("metric-strip"));
+  await press("Previous month");
+  await press("Previous month");
+
+  await press("Export to a spreadsheet");
+
+  const period = await screen.findByRole("combobox", { name: "Period" });
+  expect(period).toHaveAccessibilityValue({ text: "January 2027" });
 });

@@ -10,8 +10,9 @@ import { OrdersExportCard } from "@/components/data/export/orders-export-card";
 import { Choice } from "@/components/form/choice";
 import { Screen } from "@/components/layout/screen";
 import { useFormatter, useLanguage } from "@/i18n/locale-provider";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function ExportScreen(): ReactElement {
+export function ExportScreen({ route }: ScreenProps<"Export">): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { decimalSeparator } = useFormatter();
@@ -30,7 +31,7 @@ export function ExportScreen(): ReactElement {
         value={format}
         onChange={setFormat}
       />
-      <OrdersExportCard options={options} />
+      <OrdersExportCard options={options} initialMonth={route.params?.month} />
       <CatalogExportCard options={options} />
     </Screen>
   );

@@ -27,7 +27,7 @@ export function OrderReportScreen({ navigation }: ScreenProps<"OrderReport">): R
         <IconButton
           icon={Download}
           label={t("orders.report.export")}
-          onPress={() => navigation.navigate("Export")}
+          onPress={() => navigation.navigate("Export", { month })}
         />
       }
     >

@@ -50,12 +50,18 @@ function PeriodSummary({ month }: { month: string | null }): ReactElement {
   );
 }
 
-export function OrdersExportCard({ options }: { options: ExportOptions }): ReactElement {
+interface OrdersExportCardProps {
+  options: ExportOptions;
+  /** Ignored when that month has no orders. */
+  initialMonth?: string;
+}
+
+export function OrdersExportCard({ options, initialMonth }: OrdersExportCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const orders = useAllRecords("orders");
   const months = useMemo(() => listExportMonths(orders), [orders]);
-  const [chosenPeriod, setChosenPeriod] = useState<string | null>(null);
+  const [chosenPeriod, setChosenPeriod] = useState(months.find((month) => month === initialMonth));
   const period = chosenPeriod ?? months[0] ?? ALL_TIME;
   const month = period === ALL_TIME ? null : period;
   const share = useFileShare(() => exportOrders(orders, { ...options, month }));
