@@ -1,39 +1,32 @@
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@layerworth/core/theme/tokens";
-import Check from "lucide-react-native/icons/check";
+import { RADIUS, SPACING } from "@layerworth/core/theme/tokens";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 
 import { Icon } from "@/components/ui/icon";
-import { Row, Stack } from "@/components/ui/stack";
+import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTheme } from "@/theme/theme";
 
 import { Field, type FieldLabels, useInputBoxStyle } from "./field";
 import { SearchInput } from "./search-input";
+import { OptionMenu, OptionRow, type SelectOption } from "./select-option";
 import { type ListSide, useListPlacement } from "./use-list-placement";
+
+export type { SelectOption };
 
 const SEARCHABLE_OPTION_COUNT = 9;
 const LIST_MAX_HEIGHT = 320;
-
-export interface SelectOption<Value extends string> {
-  value: Value;
-  label: string;
-  description?: string;
-  leading?: ReactNode;
-  /** An action, such as "Add printer", in place of a choice. */
-  isAction?: boolean;
-}
 
 export interface SelectProps<Value extends string> extends FieldLabels {
   options: readonly SelectOption<Value>[];
@@ -41,26 +34,6 @@ export interface SelectProps<Value extends string> extends FieldLabels {
   onChange: (value: Value) => void;
   placeholder?: string;
   isDisabled?: boolean;
-}
-
-function OptionRow(props: { option: SelectOption<string>; isSelected: boolean }): ReactElement {
-  const { label, description, leading, isAction } = props.option;
-  return (
-    <Row gap="md" style={styles.option}>
-      {leading}
-      <Stack gap="none" fill>
-        <Text variant={isAction ? "bodyStrong" : "body"} tone={isAction ? "primary" : undefined}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" tone="neutral" isMono>
-            {description}
-          </Text>
-        )}
-      </Stack>
-      {props.isSelected && <Icon icon={Check} tone="primary" size={18} />}
-    </Row>
-  );
 }
 
 /**
@@ -75,6 +48,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
   const dropdownRef = useRef<IDropdownRef>(null!);
   const anchorRef = useRef<View>(null);
   const [position, setPosition] = useState<ListSide | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [query, setQuery] = useState("");
   const isOpen = position !== null;
   const boxStyle = useInputBoxStyle(isOpen, labels.error !== undefined);
@@ -88,6 +62,13 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
       setPosition(y > windowHeight / 2 ? "top" : "bottom");
       dropdownRef.current.open();
     });
+  }
+
+  async function showOptions(): Promise<void> {
+    Keyboard.dismiss();
+    const hasVoiceOver = Platform.OS === "ios" && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (hasVoiceOver) setIsMenuOpen(true);
+    else openList();
   }
 
   // The page scrolls while the keyboard closes, which can move the field to the other half.
@@ -150,10 +131,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
           aria-valuetext={selectedLabel}
           aria-expanded={isOpen}
           disabled={isDisabled}
-          onPress={() => {
-            Keyboard.dismiss();
-            openList();
-          }}
+          onPress={() => void showOptions()}
           style={[boxStyle, styles.trigger, isDisabled && { borderColor: colours.border }]}
         >
           <Row>
@@ -170,6 +148,14 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
           </Row>
         </Touchable>
       </View>
+      {isMenuOpen && (
+        <OptionMenu
+          options={options}
+          value={value}
+          onChange={onChange}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
     </Field>
   );
 }
@@ -181,5 +167,4 @@ const styles = StyleSheet.create({
   trigger: { justifyContent: "center" },
   list: { borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
   search: { padding: SPACING.sm },
-  option: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

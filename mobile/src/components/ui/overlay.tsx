@@ -6,6 +6,7 @@ import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const MAX_WIDTH = 420;
+const WIDTH_FRACTION = 0.9;
 const MARGIN = SPACING.lg;
 
 interface OverlayProps {
@@ -23,7 +24,7 @@ export function Overlay({ position, onDismiss, children }: OverlayProps): ReactE
   // On iOS, Paper splits the container's style over two views. A percentage would refer to the
   // outer one, which is only as large as the content, and cut the content off.
   const size = {
-    width: Math.min(MAX_WIDTH, width - 2 * MARGIN),
+    width: Math.min(MAX_WIDTH, width * WIDTH_FRACTION),
     maxHeight: height - insets.top - insets.bottom - 2 * MARGIN,
   };
 
@@ -49,5 +50,5 @@ export function Overlay({ position, onDismiss, children }: OverlayProps): ReactE
 
 const styles = StyleSheet.create({
   bottom: { justifyContent: "flex-end" },
-  container: { alignSelf: "center", margin: MARGIN, shadowColor: "transparent" },
+  container: { alignSelf: "center", marginVertical: MARGIN, shadowColor: "transparent" },
 });
