@@ -10,7 +10,7 @@ import {
   BillingError,
   type BillingErrorCode,
   type StoreProduct,
-} from "@/services/billing";
+} from "../mobile/src/services/billing";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_BY_SUBSCRIPTION = { monthly: 30, yearly: 365 };

@@ -3,7 +3,7 @@ import { calculatePurgeGrams } from "../orders/job-usage";
 import { type Order, ORDER_STATUSES, type OrderStatus } from "../orders/order";
 import { isOrderActive } from "../orders/order-status";
 import type { RecordLists } from "../records/collections";
-import { excludeDeleted, type RecordMetadata } from "../records/record-metadata";
+import { compareByAge, excludeDeleted, type RecordMetadata } from "../records/record-metadata";
 
 /** For orders, the limit counts the active ones. */
 export const FREE_LIMITS = { printers: 1, materials: 3, orders: 3 } as const;
@@ -57,10 +57,6 @@ export function checkJobs(plan: PlanState, jobs: readonly Job[]): PaywallReason 
 /** Checks a new or duplicated order. */
 export function checkNewOrder(plan: PlanState, jobs: readonly Job[]): PaywallReason | null {
   return checkAddition(plan, "orders") ?? checkJobs(plan, jobs);
-}
-
-function compareByAge(first: RecordMetadata, second: RecordMetadata): number {
-  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1;
 }
 
 /** Returns the ids past the free limit. The oldest records stay editable. */

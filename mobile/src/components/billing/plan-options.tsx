@@ -6,7 +6,7 @@ import {
 import { applyOpacity, SPACING } from "@layerworth/core/theme/tokens";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { useCardStyle } from "@/components/ui/card";
@@ -16,6 +16,9 @@ import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/i18n/locale-provider";
 import type { StoreProduct } from "@/services/billing";
 import { useTheme } from "@/theme/theme";
+
+/** The price moves to its own line only when it would leave the name less than this. */
+const NAME_WIDTH = 96;
 
 interface PlanOptionsProps {
   products: StoreProduct[];
@@ -29,6 +32,7 @@ export function PlanOptions(props: PlanOptionsProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colours } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const cardStyle = useCardStyle();
   const selectedStyle = {
     borderColor: colours.primary,
@@ -66,8 +70,8 @@ export function PlanOptions(props: PlanOptionsProps): ReactElement {
             style={[cardStyle, styles.option, isSelected && selectedStyle]}
           >
             <Stack gap="none" fill>
-              <Row wrap justify="space-between" style={styles.line}>
-                <Row wrap style={styles.line}>
+              <Row wrap align="flex-start" style={styles.line}>
+                <Row wrap style={[styles.line, { flexGrow: 1, flexBasis: NAME_WIDTH * fontScale }]}>
                   <Text variant="title">{t(`billing.products.${product}.name`)}</Text>
                   {renderBadge(storeProduct)}
                 </Row>
@@ -88,5 +92,5 @@ export function PlanOptions(props: PlanOptionsProps): ReactElement {
 
 const styles = StyleSheet.create({
   option: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  line: { rowGap: 0, flexShrink: 1 },
+  line: { rowGap: 2 },
 });

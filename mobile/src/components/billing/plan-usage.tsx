@@ -25,12 +25,16 @@ export function PlanUsage(): ReactElement {
       {COLLECTIONS.map((collection) => {
         const recordCount = countLimitedRecords(plan, collection);
         const limit = FREE_LIMITS[collection];
-        const tone = recordCount > limit ? "warning" : undefined;
+        const isOverLimit = recordCount > limit;
+        const tone = isOverLimit ? "warning" : undefined;
         return (
           <Stack key={collection} gap="xs">
             <DetailRow
               label={t(`billing.features.${collection}`)}
-              value={t("billing.usage", { used: formatter.formatNumber(recordCount), limit })}
+              value={t(isOverLimit ? "billing.usageOverLimit" : "billing.usage", {
+                used: formatter.formatNumber(recordCount),
+                limit,
+              })}
               tone={tone}
             />
             <ProgressBar fraction={recordCount / limit} tone={tone} />

@@ -32,7 +32,7 @@ function getProblem(action: StoreAction, { code }: BillingError): BillingProblem
 }
 
 /** Calls `onSuccess` once an active entitlement is cached. A failure leaves the cache unchanged. */
-export function useBillingActions(onSuccess: (action: StoreAction) => void): BillingActions {
+export function useBillingActions(onSuccess: () => void): BillingActions {
   const { t } = useTranslation();
   const { billing, getCurrentTime } = useServices();
   const cache = useStores().entitlement;
@@ -46,7 +46,7 @@ export function useBillingActions(onSuccess: (action: StoreAction) => void): Bil
       try {
         const reported = await requestEntitlement();
         await cache.updateValue((cached) => mergeEntitlement(cached, reported, getCurrentTime()));
-        if (isProActive(reported, getCurrentTime())) onSuccess(action);
+        if (isProActive(reported, getCurrentTime())) onSuccess();
         else setProblem(action === "restore" ? "nothingToRestore" : "pending");
       } catch (error) {
         if (!(error instanceof BillingError)) throw error;

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
@@ -12,13 +12,12 @@ import { playHaptic } from "@/services/haptics";
  * Returns the function that closes the paywall with success. The paywall also closes when Pro
  * becomes active by another route, such as an approved pending purchase.
  */
-export function usePaywallCompletion(): () => void {
+export function usePaywallCompletion(wasProAtOpen: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const sendResult = useResultSender<"Paywall">();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
-  const [wasProAtOpen] = useState(isPro);
   const isCompletedRef = useRef(false);
 
   function completePaywall(): void {
