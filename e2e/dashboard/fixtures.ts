@@ -9,6 +9,8 @@ import { test as baseTest, expect } from "@playwright/test";
 import type { TestServer } from "../../dev/scripts/test-server";
 import { createPhone, createSession, startDashboardServer } from "./dashboard-server";
 
+export const POLL_INTERVAL_MS = 10_000;
+
 interface Fixtures {
   email: string;
   /** The phone's real record store and sync engine, signed in to the same account. */

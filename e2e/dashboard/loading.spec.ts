@@ -1,7 +1,7 @@
 import { buildOrder } from "@layerworth/core/test/builders";
 import type { Page } from "@playwright/test";
 
-import { expect, test } from "./fixtures";
+import { expect, POLL_INTERVAL_MS, test } from "./fixtures";
 import { getButton } from "./page-actions";
 
 const buildDoneOrders = () => Array.from({ length: 600 }, () => buildOrder({ status: "done" }));
@@ -49,7 +49,7 @@ test("polls with the cursor for the phone's changes", async ({ page, phone, open
   const poll = page.waitForRequest(/\/sync\?since=/);
   await phone.sync();
 
-  await page.clock.fastForward(10_000);
+  await page.clock.fastForward(POLL_INTERVAL_MS);
 
   await poll;
   await expect(page.getByText("Menu stands")).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildOrder } from "@layerworth/core/test/builders";
 
-import { expect, test } from "./fixtures";
+import { expect, POLL_INTERVAL_MS, test } from "./fixtures";
 import { getButton, requestCode, signInWithCode } from "./page-actions";
 
 test("refuses an incomplete address", async ({ page }) => {
@@ -61,7 +61,7 @@ test("an expired session returns to the same page with the typed text", async ({
   await page.getByLabel("Notes").fill("Pack in two boxes");
 
   await page.context().clearCookies();
-  await page.getByTitle("Sync now").dispatchEvent("click");
+  await page.clock.fastForward(POLL_INTERVAL_MS);
   await expect(page.getByText("Your session has ended")).toBeVisible();
   await expect(page.getByText(order.title)).toBeHidden();
   await signInWithCode(page, server, email);
@@ -84,18 +84,22 @@ test("another account sees nothing of an expired one", async ({
   await openDashboard("/orders", { orders: [buildOrder({ title: "Menu stands" })] });
   await expect(page.getByText("Menu stands")).toBeVisible();
   await page.context().clearCookies();
-  await page.getByTitle("Sync now").click();
+  await page.clock.fastForward(POLL_INTERVAL_MS);
 
   await signInWithCode(page, server, `other-${email}`);
 
   await expect(page.getByText("No orders yet")).toBeVisible();
 });
 
+// In the tests below, a poll may be under way when the session ends, and then gets a 401.
+
 test("signing out ends the session and leaves the phone signed in", async ({
   page,
   phone,
   openDashboard,
+  allowFailedRequests,
 }) => {
+  allowFailedRequests();
   await openDashboard("/account");
   await expect(page.getByText("Synced", { exact: true })).toBeVisible();
 
@@ -110,14 +114,16 @@ test("signing out everywhere ends the phone's session too", async ({
   page,
   phone,
   openDashboard,
+  allowFailedRequests,
 }) => {
+  allowFailedRequests();
   await openDashboard("/account");
   await getButton(page, "Sign out everywhere").click();
 
   await getButton(page, "Sign out everywhere").click();
 
   await expect(page.getByLabel("E-mail address")).toBeVisible();
-  await expect(phone.sync()).rejects.toThrow("unauthorized");
+  await expect(phone.sync()).rejects.toMatchObject({ kind: "unauthorized" });
 });
 
 test("deleting the account needs its address, and removes its records", async ({
@@ -125,7 +131,9 @@ test("deleting the account needs its address, and removes its records", async ({
   server,
   email,
   openDashboard,
+  allowFailedRequests,
 }) => {
+  allowFailedRequests();
   await openDashboard("/account", { orders: [buildOrder()] });
   await getButton(page, "Delete account").click();
   await expect(getButton(page, "Delete account")).toBeDisabled();

@@ -100,6 +100,7 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
       await expect(page.getByText("Not saved")).toBeVisible();
       await capturePage(page, "order-superseded");
       await getButton(page, "Close").click();
+      await expect(page.getByRole("alertdialog")).toBeVisible();
       await capturePage(page, "order-discard");
     });
 

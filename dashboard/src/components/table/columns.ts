@@ -20,9 +20,10 @@ export interface Column<T> {
 }
 
 export function getColumnClasses<T>({ kind, minTableWidth }: Column<T>): string {
+  // In a wide table with many columns, the primary one leaves the others room to spread.
   return clsx(
     "px-3 first:pl-4",
-    kind === "primary" ? "w-full max-w-0 min-w-32 @5xl:w-1/4" : "whitespace-nowrap",
+    kind === "primary" ? "w-full max-w-0 min-w-32 @5xl:nth-last-[n+6]:w-1/4" : "whitespace-nowrap",
     kind === "amount" ? "text-right" : "text-left",
     minTableWidth && VISIBILITY_CLASSES[minTableWidth],
   );

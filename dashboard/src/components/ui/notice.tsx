@@ -26,7 +26,7 @@ export function Notice({ tone, action, children }: NoticeProps): ReactNode {
         <Icon className="mt-0.5 size-4 shrink-0" />
         <div className="min-w-0 wrap-anywhere text-foreground">{children}</div>
       </div>
-      {action && <div className="text-foreground">{action}</div>}
+      {action && <div className="ml-6.5 text-foreground">{action}</div>}
     </div>
   );
 }

@@ -10,5 +10,5 @@ export const TONE_TEXT: Record<Tone, string> = {
 
 /** A tinted surface with text and border in the tone's colour. */
 export function getTintClasses(tone: Tone): string {
-  return `${TONE_TEXT[tone]} border border-current/25 bg-current/10`;
+  return `${TONE_TEXT[tone]} border border-current/25 bg-[color-mix(in_srgb,currentColor_10%,var(--colour-card))]`;
 }

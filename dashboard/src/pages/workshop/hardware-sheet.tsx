@@ -28,7 +28,11 @@ export function HardwareSheet({ item }: { item: HardwareItem }): ReactNode {
       record={item}
       renderFields={(bindField) => (
         <FieldGroup>
-          <TextField label={t("shared.field.name")} {...bindField("name")} />
+          <TextField
+            label={t("shared.field.name")}
+            className="max-sm:col-span-full"
+            {...bindField("name")}
+          />
           <NumberField
             label={t("shared.field.unitCost")}
             unit={symbol}

@@ -28,9 +28,14 @@ function PrinterFieldGroups({ bindField }: Pick<DraftForm<PrinterFields>, "bindF
   return (
     <>
       <FieldGroup>
-        <TextField label={t("shared.field.name")} {...bindField("name")} />
+        <TextField
+          label={t("shared.field.name")}
+          className="max-sm:col-span-full"
+          {...bindField("name")}
+        />
         <SelectField
           label={t("shared.field.technology")}
+          className="max-sm:col-span-full"
           options={PRINTER_TECHNOLOGIES.map((value) => ({
             value,
             label: t(`shared.technology.${value}`),
