@@ -26,6 +26,12 @@ describe("needsPurgeScan", () => {
     expect(needsPurgeScan(await readSlicedFile(buildSingleColourGcode()))).toBe(false);
   });
 
+  it("is false when the toolpath is truncated", async () => {
+    const toolpath = ["; EXECUTABLE_BLOCK_START", ...buildToolpath(TWO_COLOUR_FILAMENTS)];
+
+    expect(needsPurgeScan(await readSlicedFile(buildMulticolourGcode({ toolpath })))).toBe(false);
+  });
+
   it("is false when the file states its purge", async () => {
     const bytes = encodeLines([
       "; filament used [g] = 5, 5",

@@ -74,6 +74,7 @@ it.each([
   ["an index of 0", `${CUBE}f 0 1 2\n`, "corrupt"],
   ["a vertex with two coordinates", `${CUBE}v 1 2\n`, "corrupt"],
   ["a cut among its faces", buildObj(buildCubeRow(2)).slice(0, -90), "corrupt"],
+  ["a cut inside its last face", CUBE.replace(/ \d+\n$/, ""), "corrupt"],
   ["a cut among the vertices of its second object", `${CUBE}v 30 0 0\nv 40 0 1`, "corrupt"],
   ["a line without end", `${CUBE}f ${"1 ".repeat(200_000)}`, "corrupt"],
   ["no faces", "v 0 0 0\nv 1 1 1\n", "noEstimates"],

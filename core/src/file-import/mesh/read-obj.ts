@@ -10,6 +10,8 @@ import { COORDINATES_PER_TRIANGLE, TriangleAccumulator } from "./triangle-accumu
 import { TripleList } from "./triple-list";
 
 const VERTEX_OR_FACE_LINE = /^[ \t]*([vf])[ \t]+([^\r\n#]*)/gm;
+/** A face with fewer than three corners. */
+const PARTIAL_FACE_LINE = /^[ \t]*f(?:[ \t]+[-\d/]+){0,2}[ \t]*$/;
 const LINE_CONTINUATION = /\\(\r\n?|\n)/g;
 const MAX_LINE_LENGTH = 256 * 1024;
 
@@ -53,6 +55,7 @@ class ObjParser {
 
   /** OBJ has no end marker, so look for a file that stops mid-line with faces still to come. */
   private isTruncated(): boolean {
+    if (PARTIAL_FACE_LINE.test(this.pendingText)) return true;
     const stopsMidLine = /^[ \t]*[vf][^\r]*$/.test(this.pendingText);
     const isSurfaceUnfinished = !this.isLastStatementFace || this.accumulator.isOpen();
     return stopsMidLine && isSurfaceUnfinished && this.isVertexUsed.includes(false);

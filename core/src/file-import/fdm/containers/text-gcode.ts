@@ -3,7 +3,7 @@ import type { SlicedResult } from "../../import-result";
 import type { WorkScheduler } from "../../work-scheduler";
 import { createFdmResult, hasEstimates } from "../create-result";
 import { createGcodePlate, parseGcode } from "../summary/parse-gcode";
-import { containsMove, readSummaryWindows } from "../summary/summary-text";
+import { containsMove, isToolpathTruncated, readSummaryWindows } from "../summary/summary-text";
 import { findGcodeThumbnail } from "../thumbnail/gcode-thumbnail";
 
 /** Resolves with null when the file has no estimates, no generator line and no moves. */
@@ -12,7 +12,9 @@ export async function readTextGcode(
   scheduler: WorkScheduler,
 ): Promise<SlicedResult | null> {
   const gcode = await parseGcode(await readSummaryWindows(source), scheduler);
-  const plate = createGcodePlate(gcode, { kind: "file", offset: 0 });
+  // Scanning a truncated toolpath would report part of its purge and colour changes as the whole.
+  const location = isToolpathTruncated(gcode.text) ? null : ({ kind: "file", offset: 0 } as const);
+  const plate = createGcodePlate(gcode, location);
   if (!hasEstimates(plate) && gcode.slicer === null && !containsMove(gcode.text)) return null;
   return createFdmResult({
     slicer: gcode.slicer,

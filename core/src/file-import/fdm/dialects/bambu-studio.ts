@@ -1,6 +1,11 @@
 import type { CommentIndex } from "../summary/comment-index";
 import { countProjectSlots, createUsage } from "../summary/gcode-summary";
-import { MAX_SLOT_COUNT, parseSlotNumbers, scaleNumber } from "../summary/parse-values";
+import {
+  MAX_SLOT_COUNT,
+  parseSlotAmounts,
+  parseSlotNumbers,
+  scaleNumber,
+} from "../summary/parse-values";
 import type { Dialect } from "./dialect";
 import { readSlic3rProfiles } from "./slic3r-family";
 
@@ -27,10 +32,10 @@ function findUsedSlots(comments: CommentIndex, text: string, usedCount: number):
 
 /** Bambu Studio and QIDI Studio. Their lists have one item per used slot, not per project slot. */
 export const readBambuStudio: Dialect = (comments, text) => {
-  const weights = parseSlotNumbers(comments.get("total filament weight [g]"));
-  const lengthsMm = parseSlotNumbers(comments.get("total filament length [mm]"));
+  const weights = parseSlotAmounts(comments.get("total filament weight [g]"));
+  const lengthsMm = parseSlotAmounts(comments.get("total filament length [mm]"));
   // Despite the key, the unit is mm³.
-  const volumesMm3 = parseSlotNumbers(comments.get("total filament volume [cm^3]"));
+  const volumesMm3 = parseSlotAmounts(comments.get("total filament volume [cm^3]"));
   const volumesCm3 = volumesMm3.map((volume) => scaleNumber(volume, 0.001));
   const usage = createUsage({ grams: weights, lengthsMm, volumesCm3 });
   if (usage.length === 0) return {};

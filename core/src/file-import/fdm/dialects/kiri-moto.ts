@@ -3,7 +3,7 @@ import { parseDuration, parseLabel, parseNumber } from "../summary/parse-values"
 import type { Dialect } from "./dialect";
 
 export const readKiriMoto: Dialect = (comments) => {
-  const length = /^[\d.]+(?= mm)/.exec(comments.get("filament used"))?.[0];
+  const length = /^[\d.,]+(?= mm)/.exec(comments.get("filament used"))?.[0];
   if (length === undefined) return {};
   return {
     printerModel: parseLabel(comments.get("Target")),

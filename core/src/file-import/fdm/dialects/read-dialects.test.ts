@@ -1,6 +1,7 @@
 import { encodeLines } from "../../../../test/fixtures/fdm-gcode";
 import { DIALECT_SAMPLES } from "../../../../test/fixtures/fdm-dialects";
 import { readFirstPlate, readSlicedFile } from "../../../../test/fixtures/fdm-import";
+import type { SlicedPlate } from "../../import-result";
 
 const readLines = (...lines: string[]) => readFirstPlate(encodeLines(lines));
 
@@ -8,6 +9,19 @@ it.each(DIALECT_SAMPLES)("reads $name", async ({ lines, slicer, printerModel = n
   const result = await readSlicedFile(encodeLines(lines));
 
   expect(result).toMatchObject({ technology: "fdm", slicer, printerModel, plates: [plate] });
+});
+
+it.each(DIALECT_SAMPLES)("reads $name with decimal commas", async ({ lines }) => {
+  const listAmounts = (plate: SlicedPlate) => [
+    plate.printSeconds,
+    plate.totalGrams,
+    ...plate.filaments.map(({ slot, grams, lengthMm }) => [slot, grams, lengthMm]),
+  ];
+  const commaLines = lines.map((line) => line.replace(/(\d)\.(\d)/g, "$1,$2"));
+
+  expect(listAmounts(await readLines(...commaLines))).toEqual(
+    listAmounts(await readLines(...lines)),
+  );
 });
 
 it("reads an unknown fork by its keys", async () => {

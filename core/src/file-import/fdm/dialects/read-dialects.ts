@@ -1,5 +1,6 @@
 import type { CommentIndex } from "../summary/comment-index";
 import { type GcodeSummary, mergeSummaries } from "../summary/gcode-summary";
+import { hasToolpathEnd } from "../summary/summary-text";
 import { readBambuStudio } from "./bambu-studio";
 import { readCrealityPrint4 } from "./creality-print-4";
 import { readCura } from "./cura";
@@ -39,6 +40,5 @@ export function readDialects(comments: CommentIndex, text: string = ""): GcodeSu
   const summary = mergeSummaries(DIALECTS.map((readDialect) => readDialect(comments, text)));
   if (summary.usage.length > 0 || summary.totalGrams !== null) return summary;
   // Bambu Studio before 1.9.7 states no quantity. Measuring a truncated toolpath would undercharge.
-  const isMeasurable = text.includes("\n; EXECUTABLE_BLOCK_END");
-  return isMeasurable ? { ...summary, missingUsage: "quantities" } : summary;
+  return hasToolpathEnd(text) ? { ...summary, missingUsage: "quantities" } : summary;
 }

@@ -11,6 +11,9 @@ import type { Dialect } from "./dialect";
 /** Each pair of keys is the spelling of version 4, then of version 5. Extruders are summed. */
 export const readSimplify3d: Dialect = (comments) => {
   const volumeMm3 = parsePositiveNumber(comments.get("Plastic volume", "Material Volume"));
+  // Bars separate the extruders, so commas alone make one slot: "1,75" is not two numbers.
+  const readSettings = (...keys: string[]): (number | null)[] =>
+    parseSlotNumbers(comments.get(...keys), 1);
   return {
     printerModel: parseLabel(comments.get("profileName").replace("(modified)", "")),
     printSeconds: parseDuration(comments.get("Build time", "Build Time")),
@@ -20,8 +23,8 @@ export const readSimplify3d: Dialect = (comments) => {
       volumesCm3: [scaleNumber(volumeMm3, 0.001)],
     }),
     types: [parseLabel(comments.get("printMaterial"))],
-    densitiesGcm3: parseSlotNumbers(comments.get("filamentDensities", "filamentDensity")),
-    diametersMm: parseSlotNumbers(comments.get("filamentDiameters", "filamentDiameter")),
-    pricesPerKg: parseSlotNumbers(comments.get("filamentPricesPerKg", "filamentPricePerKilogram")),
+    densitiesGcm3: readSettings("filamentDensities", "filamentDensity"),
+    diametersMm: readSettings("filamentDiameters", "filamentDiameter"),
+    pricesPerKg: readSettings("filamentPricesPerKg", "filamentPricePerKilogram"),
   };
 };

@@ -7,6 +7,7 @@ import {
   parseLabelList,
   parseNumber,
   parsePositiveNumber,
+  parseSlotAmounts,
   parseSlotNumbers,
 } from "../summary/parse-values";
 import type { Dialect } from "./dialect";
@@ -44,9 +45,12 @@ function readNames(comments: CommentIndex): SlotValues<string> {
   );
 }
 
+function countSlots(comments: CommentIndex): number | undefined {
+  return parseLabelList(comments.get("filament_type", "filament_colour")).length || undefined;
+}
+
 function readSlotNumbers(comments: CommentIndex, key: string): SlotValues<number> {
-  const slotCount = parseLabelList(comments.get("filament_type", "filament_colour")).length;
-  return parseSlotNumbers(comments.get(key), slotCount || undefined);
+  return parseSlotNumbers(comments.get(key), countSlots(comments));
 }
 
 export function readSlic3rProfiles(comments: CommentIndex): SlotProfiles {
@@ -75,8 +79,8 @@ export const readSlic3rFamily: Dialect = (comments) => ({
   purgeGrams: parseNumber(comments.get("total filament used for wipe tower [g]")),
   colourChanges: parseNumber(comments.get("total toolchanges", "total filament change")),
   usage: createUsage({
-    grams: readSlotNumbers(comments, "filament used [g]"),
-    lengthsMm: readSlotNumbers(comments, "filament used [mm]"),
-    volumesCm3: readSlotNumbers(comments, "filament used [cm3]"),
+    grams: parseSlotAmounts(comments.get("filament used [g]"), countSlots(comments)),
+    lengthsMm: parseSlotAmounts(comments.get("filament used [mm]"), countSlots(comments)),
+    volumesCm3: parseSlotAmounts(comments.get("filament used [cm3]"), countSlots(comments)),
   }),
 });

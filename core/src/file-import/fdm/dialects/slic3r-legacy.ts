@@ -3,14 +3,14 @@ import { createUsage, type SlotUsage } from "../summary/gcode-summary";
 import { MAX_SLOT_COUNT, parseNumber, scaleNumber } from "../summary/parse-values";
 import type { Dialect } from "./dialect";
 
-const LENGTH_AND_VOLUME_PATTERN = /^([\d.]+)mm \(([\d.]+)cm3\)/;
+const LENGTH_AND_VOLUME_PATTERN = /^([\d.,]+)mm \(([\d.,]+)cm3\)/;
 
 /** Each extruder has a line "332.4mm (2.3cm3)", then a line with grams if its density is set. */
 function readRepeatedUsage(comments: CommentIndex): SlotUsage[] {
   const values = comments.getAll("filament used").slice(0, MAX_SLOT_COUNT);
   const extruders = values.flatMap((value, index) => {
     const [, length, volume = ""] = LENGTH_AND_VOLUME_PATTERN.exec(value) ?? [];
-    const grams = /^[\d.]+g?$/.exec(values[index + 1] ?? "")?.[0] ?? "";
+    const grams = /^[\d.,]+g?$/.exec(values[index + 1] ?? "")?.[0] ?? "";
     return length === undefined ? [] : [{ length, volume, grams }];
   });
   return createUsage({

@@ -31,7 +31,10 @@ export async function parseGcode(
   return { text, comments, summary, slicer: findSlicerName(text) };
 }
 
-export function createGcodePlate(gcode: ParsedGcode, location: ToolpathLocation): SlicedPlate {
+export function createGcodePlate(
+  gcode: ParsedGcode,
+  location: ToolpathLocation | null,
+): SlicedPlate {
   const { summary, comments, slicer } = gcode;
   const isFlushInSlotGrams = !UNSTATED_FLUSH_SLICER_PATTERN.test(slicer ?? "");
   return planScan(createPlate(summary), { summary, comments, location, isFlushInSlotGrams });

@@ -1,4 +1,10 @@
-import { parseColour, parseDuration, parseLabelList, parseSlotNumbers } from "./parse-values";
+import {
+  parseColour,
+  parseDuration,
+  parseLabelList,
+  parseSlotAmounts,
+  parseSlotNumbers,
+} from "./parse-values";
 
 it.each([
   ["8h 35m 49s", 30_949],
@@ -30,8 +36,19 @@ it.each([
   ["27,34", 2, [27, 34]],
   ["10,76, 2,5", 2, [10.76, 2.5]],
   ["10,76,2,5", 2, []],
+  ["1,20, 0,29", 5, [1.2, 0.29]],
+  ["2,85|1,75", 1, [2.85, 1.75]],
+  ["1,75", 1, [1.75]],
 ])("parses %j for %d slots", (text, slotCount, expectedValues) => {
   expect(parseSlotNumbers(text, slotCount)).toEqual(expectedValues);
+});
+
+it.each([
+  ["27,38", [27.38]],
+  ["27,38,34,75", [27.38, 34.75]],
+  ["27.38,34.75", [27.38, 34.75]],
+])("parses the amounts %j in a project of 4 slots", (text, expectedValues) => {
+  expect(parseSlotAmounts(text, 4)).toEqual(expectedValues);
 });
 
 it.each([

@@ -10,6 +10,7 @@ const DURATION_PART_PATTERN = /(\d+(?:[.,]\d+)?)\s*([dhms])[a-z]*/gi;
 const CLOCK_PATTERN = /^(\d+):(\d\d):(\d\d)$/;
 const SECONDS_BY_UNIT: Record<string, number> = { d: 86_400, h: 3_600, m: 60, s: 1 };
 const MAX_DURATION_LENGTH = 80;
+const COMMA_AMOUNTS_PATTERN = /^\d+,\d\d(?:,\d+,\d\d)*$/;
 const LIST_ITEM_PATTERN = /(?:^|;)\s*(?:"((?:[^"\\]|\\.){0,1000})"|([^;]*))/g;
 
 /** Reads the number at the start of `text`, which may have a decimal comma and a unit. */
@@ -68,16 +69,25 @@ export function parseNumberList(text: string): (number | null)[] {
 }
 
 /**
- * Reads one number per slot. Items beyond `slotCount` reveal decimal commas, as in "10,76, 2,5".
- * A list that is too long even then is ambiguous and yields nothing.
+ * Reads one number per slot. Another separator, as in "10,76, 2,5", or items beyond `slotCount`
+ * reveal decimal commas. A list that is too long even then is ambiguous and yields nothing.
  */
 export function parseSlotNumbers(
   text: string,
   slotCount: number = MAX_SLOT_COUNT,
 ): (number | null)[] {
   const values = parseNumberList(text);
-  if (values.length <= slotCount) return values;
-  if (text.includes(".")) return values.slice(0, MAX_SLOT_COUNT);
-  const items = text.split(", ", MAX_SLOT_COUNT);
+  if (text.includes(".") || !/\d,\d/.test(text)) return values.slice(0, MAX_SLOT_COUNT);
+  const items = text.split(/[;|]|, /, MAX_SLOT_COUNT);
+  if (items.length === 1 && values.length <= slotCount) return values;
   return items.every((item) => /^\d+(,\d+)?$/.test(item)) ? items.map(parseNumber) : [];
+}
+
+/** For the amounts that slicers print with two decimals, where "27,38,34,75" is two numbers. */
+export function parseSlotAmounts(text: string, slotCount?: number): (number | null)[] {
+  const hasDecimalCommas = text.length <= MAX_LIST_LENGTH && COMMA_AMOUNTS_PATTERN.test(text);
+  return parseSlotNumbers(
+    hasDecimalCommas ? text.replace(/(\d+),(\d+)/g, "$1.$2") : text,
+    slotCount,
+  );
 }

@@ -29,6 +29,15 @@ export function containsMove(text: string): boolean {
   return MOVE_PATTERN.test(text);
 }
 
+/** Only Bambu Studio and its forks mark both ends of the toolpath. */
+export function hasToolpathEnd(text: string): boolean {
+  return text.includes("\n; EXECUTABLE_BLOCK_END");
+}
+
+export function isToolpathTruncated(text: string): boolean {
+  return text.includes("\n; EXECUTABLE_BLOCK_START") && !hasToolpathEnd(text);
+}
+
 async function isInToolpath(source: ByteSource, offset: number): Promise<boolean> {
   return containsMove(new TextDecoder().decode(await source.read(offset, PROBE_BYTES)));
 }
