@@ -27,6 +27,23 @@ defineScene("file import", async ({ phone, t, capture }) => {
   }
 });
 
+defineScene("file import of several runs", async ({ phone, t, capture }) => {
+  await phone.launch({ records: createDemoRecords(NOW) });
+  await phone.pickFile(t("calculator.import.title"), ...FILES.multicolour);
+  await phone.fill(t("calculator.quantity"), "40");
+  await phone.fill(t("fileImport.piecesPerPlate"), "12");
+  await capture("import-runs", { isFullLength: true });
+});
+
+defineScene("file import without a price", async ({ phone, t, capture }) => {
+  await phone.launch({ billingScenario: "free" });
+  await phone.pickFile(t("calculator.import.title"), ...FILES.mesh);
+  await capture("import-price-needed", { isFullLength: true });
+  await phone.press(t("fileImport.confirm"));
+  await phone.press(t("calculator.saveAsOrder"));
+  await capture("calculator-missing-price");
+});
+
 defineScene("file import on a fresh install", async ({ phone, t, capture }) => {
   await phone.launch({ billingScenario: "free" });
   await phone.pickFile(t("calculator.import.title"), ...FILES.multicolour);

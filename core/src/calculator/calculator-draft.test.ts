@@ -45,6 +45,16 @@ it("remembers printer, material, markup and channel for the next job", () => {
   });
 });
 
+it("does not carry a file's colour over to the next job", () => {
+  const draft = createDraft(noRecords);
+  const [emptyLine] = draft.materialLines;
+  const importedLine = { ...emptyLine, colour: "#ff0000", pricePerKg: 25 };
+
+  expect(clearDraft({ ...draft, materialLines: [importedLine] }).materialLines).toMatchObject([
+    { colour: emptyLine.colour, pricePerKg: 25 },
+  ]);
+});
+
 it("turns a deleted material into a typed price", () => {
   const catalog = { ...records, materials: [{ ...material, deleted: true }] };
 

@@ -61,7 +61,9 @@ export function createDraft(records: RecordLists): CalculatorDraft {
 export function clearDraft(draft: CalculatorDraft): CalculatorDraft {
   const { printerId, printer, failurePct, markupPct, channel } = draft;
   const firstLine = { ...EMPTY_MATERIAL_LINE, ...draft.materialLines[0] };
-  const materialLines = [{ ...firstLine, grams: 0, purgeFraction: null }];
+  // Without a workshop material, the colour came from the last file and would reach the next quote.
+  const { colour } = firstLine.materialId === null ? EMPTY_MATERIAL_LINE : firstLine;
+  const materialLines = [{ ...firstLine, colour, grams: 0, purgeFraction: null }];
   return { ...EMPTY_JOB, printerId, printer, materialLines, failurePct, markupPct, channel };
 }
 

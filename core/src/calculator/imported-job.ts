@@ -72,18 +72,25 @@ export function createImportedLine(
 
 export type ImportedFields = Pick<
   Job,
-  "plates" | "printMinutes" | "weightBasis" | "materialLines" | "colourChanges" | "purgeGrams"
+  | "quantity"
+  | "plates"
+  | "printMinutes"
+  | "weightBasis"
+  | "materialLines"
+  | "colourChanges"
+  | "purgeGrams"
 >;
 
 /** `lines` has one line for each of `usage.slots`. */
 export function createSlicedFields(
   usage: PrintUsage,
   lines: readonly MaterialLine[],
-  printMinutes: number,
+  { printMinutes, quantity }: Pick<Job, "printMinutes" | "quantity">,
 ): ImportedFields {
   const slotPurgeSum = sumNumbers(usage.slots.map((slot) => slot.purgeGrams));
   const hasColourChanges = usage.colourChanges > 0 || usage.purgeGrams > 0;
   return {
+    quantity,
     plates: usage.plates,
     weightBasis: usage.weightBasis,
     printMinutes,
@@ -121,7 +128,7 @@ export function mergeIntoOneLine(fields: ImportedFields): ImportedFields {
 /** Keeps the job's name, labour, hardware, buffer and markup, which no file states. */
 export function applyImport(
   job: Job,
-  fields: ImportedFields & Partial<Pick<Job, "quantity">>,
+  fields: ImportedFields,
   printer: Printer | undefined,
   fileName: string,
 ): Job {

@@ -34,7 +34,7 @@ function calculateUsage(plates, { runCounts = [], material = undefined } = {}) {
 
 function createFields(usage) {
   const lines = usage.slots.map((slot) => createImportedLine(slot.modelGrams, undefined, 20));
-  return createSlicedFields(usage, lines, usage.printMinutes);
+  return createSlicedFields(usage, lines, { printMinutes: usage.printMinutes, quantity: 1 });
 }
 
 const listModelGrams = (usage) => usage.slots.map((slot) => slot.modelGrams);

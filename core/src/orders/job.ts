@@ -16,6 +16,7 @@ import { DEFAULT_MATERIAL_COLOUR } from "../workshop/material";
 import { MAX_SLOT_COUNT, printerRatesSchema } from "../workshop/printer";
 
 export const MAX_PRINT_MINUTES = 60_000;
+export const MAX_QUANTITY = 1_000_000;
 export const MAX_LINE_COUNT = 50;
 export const MAX_FILE_NAME_LENGTH = 255;
 export const LABOR_KINDS = ["cad", "prep", "supports", "sanding", "assembly", "other"] as const;
@@ -50,7 +51,7 @@ export const jobPrinterSchema = printerRatesSchema.extend({ name: nameSchema });
 export const jobSchema = z.object({
   name: optionalNameSchema,
   /** Pieces that the job produces. It only divides the price into a unit price. */
-  quantity: createIntegerSchema(1_000_000, 1),
+  quantity: createIntegerSchema(MAX_QUANTITY, 1),
   printerId: idSchema.nullable(),
   printer: jobPrinterSchema.nullable(),
   plates: createIntegerSchema(10_000, 1),

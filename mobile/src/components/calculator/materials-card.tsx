@@ -73,6 +73,7 @@ function MaterialLineFields(props: MaterialLineProps): ReactElement {
           control={control}
           name={`${path}.pricePerKg`}
           label={numberLabel(t("shared.field.pricePerKg"))}
+          isLabelHidden={onRemove !== undefined}
           unit={`${currencySymbol}/kg`}
           isAmount
         />

@@ -40,14 +40,9 @@ export function usePrinterChoice(file: PrinterRequirements, job: Job): PrinterCh
   };
 }
 
-/** Returns the price per kg that the owner has typed in the calculator, if any. */
-export function findTypedPrice(job: Job): number | undefined {
-  const line = job.materialLines[0];
-  return line?.materialId === null && line.pricePerKg > 0 ? line.pricePerKg : undefined;
-}
-
 /** Checks the fields that an import sets. An invalid field elsewhere is the calculator's to mark. */
 export const importedFieldsSchema = jobSchema.pick({
+  quantity: true,
   plates: true,
   printMinutes: true,
   materialLines: true,

@@ -1,3 +1,4 @@
+import { findTypedPrice, getImportDefaults } from "@layerworth/core/calculator/import-defaults";
 import { applyImport, createImportedLine } from "@layerworth/core/calculator/imported-job";
 import { findClosestMaterial } from "@layerworth/core/calculator/material-match";
 import type { MeshResult } from "@layerworth/core/file-import/import-result";
@@ -37,12 +38,8 @@ import { useRecord, useRecords } from "@/store/stores-context";
 import { CheckedNumberInput } from "./checked-number-input";
 import { ConfirmFooter } from "./confirm-footer";
 import { FileSummary } from "./file-summary";
-import {
-  type ConfirmationProps,
-  findTypedPrice,
-  importedFieldsSchema,
-  usePrinterChoice,
-} from "./import-choices";
+import { type ConfirmationProps, importedFieldsSchema, usePrinterChoice } from "./import-choices";
+import { PriceNeededBadge } from "./price-needed-badge";
 import { PrintSettingsCard } from "./print-settings-card";
 
 const amountsSchema = z.object({
@@ -71,13 +68,14 @@ export function MeshConfirmation({
   const draftPrinter = useRecord("printers", job.printerId ?? undefined);
   const [technology, setTechnology] = useState(draftPrinter?.technology ?? "fdm");
   const [unit, setUnit] = useState<MeshUnit>("mm");
-  const [minutes, setMinutes] = useState(0);
+  const defaults = getImportDefaults(job, fileName);
+  const [minutes, setMinutes] = useState(defaults.totalMinutes);
   const [selection, setSelection] = useState<{ material: Material | undefined } | null>(null);
   const [amounts, setAmounts] = useState<Amounts>({
     infillPct: DEFAULT_INFILL_PCT,
     supportPct: 0,
-    copyCount: 1,
-    typedPricePerKg: findTypedPrice(job) ?? 0,
+    copyCount: defaults.quantity,
+    typedPricePerKg: findTypedPrice(job, DEFAULT_TYPE_BY_TECHNOLOGY[technology]) ?? 0,
   });
   const printerChoice = usePrinterChoice({ model: null, technology, slotCount: 1 }, job);
 
@@ -97,7 +95,12 @@ export function MeshConfirmation({
     quantity: amounts.copyCount,
     printMinutes: minutes,
     weightBasis: "job" as const,
-    materialLines: [createImportedLine(grams, material, amounts.typedPricePerKg)],
+    materialLines: [
+      createImportedLine(grams, material, amounts.typedPricePerKg, {
+        type: defaultType,
+        colour: null,
+      }),
+    ],
     colourChanges: 0,
     purgeGrams: null,
   };
@@ -105,20 +108,23 @@ export function MeshConfirmation({
     amountsSchema.safeParse(amounts).success && importedFieldsSchema.safeParse(fields).success;
 
   function selectTechnology(nextTechnology: Printer["technology"]): void {
+    if (nextTechnology === technology) return;
     setTechnology(nextTechnology);
     setSelection(null);
+    const typedPricePerKg = findTypedPrice(job, DEFAULT_TYPE_BY_TECHNOLOGY[nextTechnology]) ?? 0;
+    setAmounts({ ...amounts, typedPricePerKg });
     printerChoice.resetPrinter();
   }
 
   // Resin is weighed solid, so picking a resin or a resin printer also changes the technology.
   function selectMaterial(selected: Material | undefined): void {
     const selectedTechnology = selected && isResinMaterial(selected) ? "resin" : "fdm";
-    if (selected && selectedTechnology !== technology) selectTechnology(selectedTechnology);
+    if (selected) selectTechnology(selectedTechnology);
     setSelection({ material: selected });
   }
 
   function selectPrinter(selected: Printer | undefined): void {
-    if (selected && selected.technology !== technology) selectTechnology(selected.technology);
+    if (selected) selectTechnology(selected.technology);
     printerChoice.selectPrinter(selected);
   }
 
@@ -155,7 +161,10 @@ export function MeshConfirmation({
           { label: t("fileImport.mesh.weight"), value: formatter.formatGrams(grams) },
         ]}
       />
-      <Card title={t("fileImport.model")}>
+      <Card
+        title={t("fileImport.model")}
+        accessory={<PriceNeededBadge lines={fields.materialLines} />}
+      >
         {!result.hasStatedUnit && (
           <Choice
             label={t("fileImport.mesh.unit")}

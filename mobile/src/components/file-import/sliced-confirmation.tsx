@@ -15,12 +15,13 @@ import { Notice } from "@/components/ui/notice";
 import { usePlanGuard } from "@/hooks/use-plan";
 import { useFormatter } from "@/i18n/locale-provider";
 
-import { CheckedNumberInput } from "./checked-number-input";
 import { ConfirmFooter } from "./confirm-footer";
 import { FilamentRow } from "./filament-row";
 import { FileSummary } from "./file-summary";
 import { type ConfirmationProps, importedFieldsSchema, usePrinterChoice } from "./import-choices";
+import { QuantityInput, RunFields } from "./piece-fields";
 import { PlateChoice } from "./plate-choice";
+import { PriceNeededBadge } from "./price-needed-badge";
 import { PrintSettingsCard } from "./print-settings-card";
 import { PurgeSplitCard } from "./purge-split-card";
 import { WorkProgress } from "./reading-states";
@@ -48,7 +49,7 @@ export function SlicedConfirmation(
   const { t } = useTranslation();
   const formatter = useFormatter();
   const guardPlan = usePlanGuard();
-  const slicedImport = useSlicedImport(result, job);
+  const slicedImport = useSlicedImport(result, job, fileName);
   const { selections, runs, usage, rows, mergedIndex, fields } = slicedImport;
   const printerChoice = usePrinterChoice(
     { model: result.printerModel, technology: result.technology, slotCount: rows.length },
@@ -58,6 +59,7 @@ export function SlicedConfirmation(
   const modelGrams = sumNumbers(rows.map((row) => row.modelGrams ?? row.choice.typedGrams));
   const totalGrams = (modelGrams + usage.purgeGrams) * getPlateMultiplier(usage);
   const totalMinutes = calculateTotalMinutes(fields);
+  const quantityProps = { quantity: fields.quantity, onQuantityChange: slicedImport.setQuantity };
   const hasValidRuns = runs.every((run) => jobSchema.shape.plates.safeParse(run.runCount).success);
   const isValid = hasValidRuns && importedFieldsSchema.safeParse(fields).success;
   const problem = runs.length === 0 ? t("fileImport.noPlate") : t("fileImport.outOfRange");
@@ -112,7 +114,10 @@ export function SlicedConfirmation(
         />
       )}
       {rows.length > 0 && (
-        <Card title={t("shared.collection.materials")}>
+        <Card
+          title={t("shared.collection.materials")}
+          accessory={<PriceNeededBadge lines={fields.materialLines} />}
+        >
           {rows.map((row, index) => (
             <Fragment key={row.filament.slot}>
               {index > 0 && <Divider />}
@@ -139,16 +144,14 @@ export function SlicedConfirmation(
             : undefined
         }
       >
-        {result.plates.length === 1 && (
-          <CheckedNumberInput
-            label={t("fileImport.runs")}
-            hint={t("fileImport.runsHint")}
-
-            isInteger
-            schema={jobSchema.shape.plates}
-            value={selections[0]!.runCount}
-            onChange={(runCount) => slicedImport.changeSelection(0, { runCount })}
+        {result.plates.length === 1 ? (
+          <RunFields
+            {...quantityProps}
+            runCount={selections[0]!.runCount}
+            onRunCountChange={(runCount) => slicedImport.changeSelection(0, { runCount })}
           />
+        ) : (
+          <QuantityInput {...quantityProps} />
         )}
       </PrintSettingsCard>
     </Screen>

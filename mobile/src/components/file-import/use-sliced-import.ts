@@ -1,3 +1,4 @@
+import { findTypedPrice, getImportDefaults } from "@layerworth/core/calculator/import-defaults";
 import {
   createImportedLine,
   createSlicedFields,
@@ -21,7 +22,6 @@ import { useIsPro } from "@/hooks/use-plan";
 import { useProfile, useRecords } from "@/store/stores-context";
 
 import type { SlotChoice } from "./filament-row";
-import { findTypedPrice } from "./import-choices";
 import type { PlateSelection } from "./plate-choice";
 
 export interface SlicedImport {
@@ -37,18 +37,22 @@ export interface SlicedImport {
   changeSelection: (index: number, change: Partial<PlateSelection>) => void;
   changeChoice: (slot: number, change: Partial<SlotChoice>) => void;
   setTypedMinutes: (minutes: number) => void;
+  setQuantity: (quantity: number) => void;
 }
 
 /** Holds the owner's choices for a sliced file, and derives the job's fields from them. */
-export function useSlicedImport(result: SlicedResult, job: Job): SlicedImport {
+export function useSlicedImport(result: SlicedResult, job: Job, fileName: string): SlicedImport {
   const isPro = useIsPro();
   const { currency } = useProfile();
   const materials = useRecords("materials");
+  const defaults = getImportDefaults(job, fileName);
+  const initialRunCount = result.plates.length === 1 ? defaults.plates : 1;
   const [selections, setSelections] = useState(() =>
-    result.plates.map((): PlateSelection => ({ isSelected: true, runCount: 1 })),
+    result.plates.map((): PlateSelection => ({ isSelected: true, runCount: initialRunCount })),
   );
   const [changesBySlot, setChangesBySlot] = useState<Record<number, Partial<SlotChoice>>>({});
-  const [typedMinutes, setTypedMinutes] = useState(0);
+  const [typedMinutes, setTypedMinutes] = useState(defaults.printMinutes);
+  const [quantity, setQuantity] = useState(defaults.quantity);
 
   const runs = result.plates
     .map((plate, index) => ({ plate, ...selections[index]! }))
@@ -57,7 +61,8 @@ export function useSlicedImport(result: SlicedResult, job: Job): SlicedImport {
   const preferredId = job.materialLines[0]?.materialId ?? null;
   const choices = filaments.map((filament): SlotChoice => ({
     material: findClosestMaterial(filament, result.technology, materials, preferredId),
-    typedPricePerKg: findTypedPrice(job) ?? suggestPricePerKg(filament, currency) ?? 0,
+    typedPricePerKg:
+      findTypedPrice(job, filament.type) ?? suggestPricePerKg(filament, currency) ?? 0,
     typedGrams: 0,
     ...changesBySlot[filament.slot],
   }));
@@ -79,7 +84,8 @@ export function useSlicedImport(result: SlicedResult, job: Job): SlicedImport {
       filament,
     ),
   );
-  const fields = createSlicedFields(usage, lines, usage.printMinutes ?? typedMinutes);
+  const printMinutes = usage.printMinutes ?? typedMinutes;
+  const fields = createSlicedFields(usage, lines, { printMinutes, quantity });
   const hasProValues = lines.length > 1 || usage.purgeGrams > 0;
 
   return {
@@ -91,6 +97,7 @@ export function useSlicedImport(result: SlicedResult, job: Job): SlicedImport {
     typedMinutes,
     fields: isPro ? fields : mergeIntoOneLine(fields),
     setTypedMinutes,
+    setQuantity,
     changeSelection: (index, change) =>
       setSelections((current) =>
         current.map((entry, entryIndex) =>

@@ -19,12 +19,13 @@ import type { CatalogCollection } from "./use-record-editor";
 
 const NO_RECORD = "none";
 const NEW_RECORD = "new";
+const COPIED_NAME = "copied";
 
 type OptionContent = Omit<SelectOption<string>, "value">;
 
 interface RecordSelectProps<T> extends FieldLabels {
   recordId: string | null;
-  /** The job's copy of the name, shown when the record has been deleted since. */
+  /** The job's copy of the name, shown for a deleted record or for a file's material type. */
   copiedName?: string;
   onChange: (record: T | undefined) => void;
 }
@@ -44,10 +45,16 @@ function RecordSelect<C extends CatalogCollection>(
   const records = useSortedRecords(collection);
   const addRecord = useRecordAddition(collection);
   const isDeleted = recordId !== null && !records.some(({ id }) => id === recordId);
+  const copiedNameOption =
+    recordId === null && copiedName
+      ? { ...emptyOption, value: COPIED_NAME, label: copiedName }
+      : null;
+  const selectedValue = recordId ?? copiedNameOption?.value ?? NO_RECORD;
   const collectionName: CatalogCollection = collection;
 
   const options: SelectOption<string>[] = [
     ...(isDeleted ? [{ value: recordId, label: t("workshop.deleted", { name: copiedName }) }] : []),
+    ...(copiedNameOption ? [copiedNameOption] : []),
     ...records.map((record) => ({ value: record.id, ...describeRecord(record) })),
     ...(emptyOption ? [{ value: NO_RECORD, ...emptyOption }] : []),
     {
@@ -59,7 +66,7 @@ function RecordSelect<C extends CatalogCollection>(
   ];
 
   async function selectValue(value: string): Promise<void> {
-    if (value === recordId) return;
+    if (value === selectedValue) return;
     if (value !== NEW_RECORD) return onChange(records.find(({ id }) => id === value));
     const record = await addRecord(initialFields);
     if (record) onChange(record);
@@ -69,7 +76,7 @@ function RecordSelect<C extends CatalogCollection>(
     <Select
       {...labels}
       options={options}
-      value={recordId ?? NO_RECORD}
+      value={selectedValue}
       onChange={(value) => void selectValue(value)}
     />
   );

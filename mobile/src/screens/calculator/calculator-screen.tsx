@@ -19,6 +19,7 @@ import { LivePriceBar } from "@/components/calculator/live-totals";
 import { useDraftForm } from "@/components/calculator/use-draft-form";
 import { useFileImport } from "@/components/calculator/use-file-import";
 import { useIncomingFiles } from "@/components/calculator/use-incoming-files";
+import { useMissingValueGuard } from "@/components/calculator/use-missing-value-guard";
 import { Screen } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
 import { useConfirm } from "@/components/ui/confirm-dialog";
@@ -35,6 +36,7 @@ export function CalculatorScreen(): ReactElement {
   const requestResult = useResultRequest();
   const guardPlan = usePlanGuard();
   const confirm = useConfirm();
+  const guardMissingValue = useMissingValueGuard();
   const profile = useProfile();
   const form = useDraftForm();
   useIncomingFiles(useFileImport(form));
@@ -51,6 +53,7 @@ export function CalculatorScreen(): ReactElement {
 
   async function saveAsOrder(draft: CalculatorDraft): Promise<void> {
     const job = extractJob(draft);
+    if (!(await guardMissingValue(job))) return;
     if (!(await guardPlan((plan) => checkNewOrder(plan, [job])))) return;
     const order = await requestResult("OrderForm", { job, channel: draft.channel });
     if (order === null) return;

@@ -12,6 +12,7 @@ import { toast } from "sonner-native";
 
 import { JobFields } from "@/components/calculator/job-fields";
 import { LivePriceBar } from "@/components/calculator/live-totals";
+import { useMissingValueGuard } from "@/components/calculator/use-missing-value-guard";
 import { TextField } from "@/components/form/text-field";
 import { FormScreen } from "@/components/layout/form-screen";
 import { Card } from "@/components/ui/card";
@@ -26,6 +27,7 @@ export function JobFormScreen({ route }: ScreenProps<"JobForm">): ReactElement {
   const { t } = useTranslation();
   const { recordStore } = useStores();
   const guardPlan = usePlanGuard();
+  const guardMissingValue = useMissingValueGuard();
   const sendResult = useResultSender<"JobForm">();
   const form = useSchemaForm(calculatorDraftSchema, {
     ...(job ?? createDraft(recordStore.getRecords())),
@@ -40,6 +42,7 @@ export function JobFormScreen({ route }: ScreenProps<"JobForm">): ReactElement {
       toast.info(t("calculator.emptyJob"));
       return false;
     }
+    if (!(await guardMissingValue(editedJob))) return false;
     if (!(await guardPlan((plan) => checkJobs(plan, [editedJob])))) return false;
     sendResult(editedJob);
     return true;
