@@ -18,6 +18,12 @@ describe("suggestOrderTitle", () => {
     ["Wall_hook_v2.gcode.3mf", "Wall hook v2"],
     ["bracket v1.2.STL", "bracket v1.2"],
     ["lamp.bgcode", "lamp"],
+    ["bust.pwma", "bust"],
+    ["Shop_sign_0.4n_0.2mm_PLA_MK4S_2h30m.bgcode", "Shop sign"],
+    ["clip_0.15mm_PETG_MK3S_45m.gcode", "clip"],
+    ["Wall_hook_PLA-CF_45m12s.gcode", "Wall hook"],
+    ["reel_HDMI_2m.stl", "reel HDMI 2m"],
+    ["spacer_3mm_v2.stl", "spacer 3mm v2"],
     [null, ""],
   ])("turns the file name %s into %j", (sourceFileName, expected) => {
     expect(suggestOrderTitle({ name: " ", sourceFileName })).toBe(expected);

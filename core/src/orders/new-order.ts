@@ -9,13 +9,19 @@ import { getNextOrderNumber } from "./order-number";
 import { priceOrder } from "./order-pricing";
 import { recalculateOrder } from "./recalculate";
 
-const MODEL_FILE_EXTENSIONS = /(\.(3mf|b?gcode|gco|g|gx|ufp|stl|obj|sl1s?|ctb|goo|zip))+$/i;
+const FILE_EXTENSION = /(\.gcode)?\.(3mf|[a-z][a-z\d]{0,5})$/i;
+/** PrusaSlicer's default name ends like "_0.4n_0.2mm_PLA_MK4S_2h30m". */
+const PRUSA_NAME_SUFFIX = /(_[\d.]+n)?_[\d.]+mm_.+_(\d+[dhms])+$/;
+/** OrcaSlicer's and Bambu Studio's default name ends like "_PLA_2h30m". */
+const ORCA_NAME_SUFFIX = /_[A-Z][A-Z\d+-]*_(\d+[dhms]){2,}$/;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
-/** Returns the job's name, else its file's name without the extension, else "". */
+/** Returns the job's name, else its file's name without extension and print settings, else "". */
 export function suggestOrderTitle(job: Pick<Job, "name" | "sourceFileName">): string {
   const fileTitle = (job.sourceFileName ?? "")
-    .replace(MODEL_FILE_EXTENSIONS, "")
+    .replace(FILE_EXTENSION, "")
+    .replace(PRUSA_NAME_SUFFIX, "")
+    .replace(ORCA_NAME_SUFFIX, "")
     .replace(/_+/g, " ");
   const title = job.name.trim() || fileTitle.trim();
   return title.slice(0, MAX_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE, "");
