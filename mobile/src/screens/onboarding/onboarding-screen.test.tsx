@@ -1,7 +1,8 @@
 import { ONBOARDING_TIMESTAMP } from "@layerworth/core/workshop/business-profile";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { fillField, press } from "@test/interactions";
 import { renderApp } from "@test/render-app";
+import { BackHandler } from "react-native";
 
 async function openSetup() {
   const app = await renderApp({ isFirstLaunch: true });
@@ -51,4 +52,14 @@ it("is not shown again after a restart", async () => {
   await app.restart();
 
   expect(screen.getByRole("heading", { name: "Calculator" })).toBeOnTheScreen();
+});
+
+it("returns to the welcome step on Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openSetup();
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole("button", { name: "Set up my workshop" })).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import { View } from "react-native";
 import { Header } from "@/components/layout/header";
 import { ScreenBody } from "@/components/layout/screen-body";
 import { SetupStep } from "@/components/onboarding/setup-step";
+import { useHardwareBack } from "@/components/onboarding/use-hardware-back";
 import { WelcomeStep } from "@/components/onboarding/welcome-step";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { Button } from "@/components/ui/button";
@@ -36,6 +37,7 @@ export function OnboardingScreen(): ReactElement {
     recordStore.getRecords().profile[0] ?? defaultFields,
   );
   const [step, setStep] = useState<"welcome" | "setup">("welcome");
+  useHardwareBack(step === "setup" ? () => setStep("welcome") : null);
 
   async function finishOnboarding(fields: BusinessProfileFields): Promise<void> {
     await saveOnboardingProfile(recordStore, fields);

@@ -11,7 +11,8 @@ import {
   sendCode,
   signInFromAccount,
 } from "@test/sync-helpers";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 async function openSignIn(options) {
   const app = await renderConnectedApp(options);
@@ -54,6 +55,17 @@ it("stays signed in when the first sync fails", async () => {
 
   expect(await screen.findByText("Not synced")).toBeOnTheScreen();
   expect(screen.getByLabelText("Last synced: Never")).toBeOnTheScreen();
+});
+
+it("returns from the code to the address on Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openSignIn();
+  await sendCode(EMAIL);
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
 });
 
 describe("the e-mail step", () => {

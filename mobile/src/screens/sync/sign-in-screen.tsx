@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { Screen } from "@/components/layout/screen";
+import { useHardwareBack } from "@/components/onboarding/use-hardware-back";
 import { AccountChangeCard } from "@/components/sync/account-change-card";
 import { CodeStep } from "@/components/sync/sign-in/code-step";
 import { EmailStep } from "@/components/sync/sign-in/email-step";
@@ -21,6 +22,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   const sendResult = useResultSender<"SignIn">();
   const [step, setStep] = useState<Step>("email");
   const [email, setEmail] = useState(syncEngine.syncState.getValue().email ?? "");
+  useHardwareBack(step === "code" ? () => setStep("email") : null);
 
   /** The owner may have closed the screen while a request was under way. */
   function closeScreen(): void {
