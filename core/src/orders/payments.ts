@@ -65,7 +65,7 @@ export function getPaymentStatus(order: PayableOrder): PaymentStatus {
 export function savePayment(order: Order, payment: Payment): Order {
   const amount = convertToNumber(roundMoney(payment.amount, order.pricingSettings.currency));
   const payments = [...removePayment(order, payment.id).payments, { ...payment, amount }];
-  payments.sort((first, second) => first.paymentDate.localeCompare(second.paymentDate));
+  payments.sort((first, second) => Date.parse(first.paymentDate) - Date.parse(second.paymentDate));
   return { ...order, payments };
 }
 

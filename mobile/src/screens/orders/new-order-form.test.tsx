@@ -13,11 +13,17 @@ async function openNewOrderForm(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
+/** A saved order switches to the Orders tab, which the navigator finishes on a timer of 32 ms. */
+async function pressSave() {
+  await press("Save");
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 it("needs only a client, and lands on the order with its quote one tap away", async () => {
   await openNewOrderForm();
 
   await fillField("Client", "Harbour Cafe");
-  await press("Save");
+  await pressSave();
 
   expect(await screen.findByRole("heading", { name: "Order #0001" })).toBeVisible();
   expect(screen.getByRole("button", { name: "PDF quote" })).toBeVisible();
@@ -26,7 +32,7 @@ it("needs only a client, and lands on the order with its quote one tap away", as
 it("lists the order after a restart", async () => {
   const app = await openNewOrderForm();
   await fillField("Client", "Harbour Cafe");
-  await press("Save");
+  await pressSave();
 
   await app.restart();
   await openTab("Orders");
@@ -39,7 +45,7 @@ it("takes the deadline and the deposit from the profile", async () => {
   const app = await openNewOrderForm({ records: { profile } });
 
   await fillField("Client", "Harbour Cafe");
-  await press("Save");
+  await pressSave();
 
   expect((await app.readStoredRecords()).orders).toMatchObject([
     { deadline: addDays(getLocalDate(NOW), 10), depositPct: 30 },
@@ -49,7 +55,7 @@ it("takes the deadline and the deposit from the profile", async () => {
 it("blocks Save while the client is empty", async () => {
   const app = await openNewOrderForm();
 
-  await press("Save");
+  await pressSave();
 
   expect(screen.getByText("Fill in this field.")).toBeVisible();
   expect((await app.readStoredRecords()).orders).toEqual([]);
@@ -74,7 +80,7 @@ it("keeps the form when the write fails", async () => {
   await fillField("Client", "Harbour Cafe");
   app.services.storage.isFull = true;
 
-  await press("Save");
+  await pressSave();
 
   expect(await screen.findByText(/^Could not save\. Free up/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Client")).toHaveDisplayValue("Harbour Cafe");

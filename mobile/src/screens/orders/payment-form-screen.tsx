@@ -81,6 +81,7 @@ function PaymentForm({ order, paymentId }: { order: Order; paymentId?: string })
         <NumberField
           control={form.control}
           name="amount"
+          isAmount
           label={t("orders.payments.amount")}
           unit={formatter.getCurrencySymbol(currency)}
         />

@@ -75,6 +75,7 @@ export function PriceFields({ control, pricingSettings }: PriceFieldsProps): Rea
         <NumberField
           control={control}
           name="shippingCost"
+          isAmount
           label={t("shared.breakdown.shipping")}
           unit={unit}
         />
@@ -82,6 +83,7 @@ export function PriceFields({ control, pricingSettings }: PriceFieldsProps): Rea
       <NumberField
         control={control}
         name="minimumOrderPrice"
+        isAmount
         label={t("orders.form.minimumPrice")}
         hint={t("orders.form.minimumPriceHint")}
         unit={unit}
@@ -89,6 +91,7 @@ export function PriceFields({ control, pricingSettings }: PriceFieldsProps): Rea
       <NumberField
         control={control}
         name="priceOverride"
+        isAmount
         label={t("orders.form.agreedPrice")}
         hint={
           replacedQuote

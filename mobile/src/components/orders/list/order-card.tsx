@@ -1,7 +1,7 @@
 import type { Order } from "@layerworth/core/orders/order";
 import { formatOrderNumber } from "@layerworth/core/orders/order-number";
 import { SPACING } from "@layerworth/core/theme/tokens";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -16,15 +16,18 @@ import { useRootNavigation } from "@/navigation/routes";
 import { DeadlineLabel } from "../deadline-label";
 import { JobSwatches } from "../job-swatches";
 import { PaymentBadge } from "../payment-badge";
-import type { OrderFlags } from "../use-order-flags";
 
 interface OrderCardProps {
   order: Order;
-  flags: OrderFlags;
   today: string;
+  isLocked: boolean;
+  hasLowStock: boolean;
+  hasDuplicateNumber: boolean;
 }
 
-export function OrderCard({ order, flags, today }: OrderCardProps): ReactElement {
+/** Memoised, so that a save or a keystroke in the search renders only the cards that changed. */
+export const OrderCard = memo(function OrderCard(props: OrderCardProps): ReactElement {
+  const { order, today, isLocked, hasLowStock, hasDuplicateNumber } = props;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const formatter = useFormatter();
@@ -46,20 +49,16 @@ export function OrderCard({ order, flags, today }: OrderCardProps): ReactElement
       }
       footerEnd={
         <Row gap="xs" wrap style={styles.badges}>
-          {flags.hasDuplicateNumber && (
-            <Badge tone="danger" label={t("orders.badge.duplicateNumber")} />
-          )}
-          {flags.shortages.length > 0 && (
-            <Badge tone="warning" label={t("orders.badge.lowStock")} />
-          )}
-          {flags.lockReason !== null && <LockedBadge />}
+          {hasDuplicateNumber && <Badge tone="danger" label={t("orders.badge.duplicateNumber")} />}
+          {hasLowStock && <Badge tone="warning" label={t("orders.badge.lowStock")} />}
+          {isLocked && <LockedBadge />}
           <PaymentBadge order={order} />
         </Row>
       }
       onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   footerStart: { flexShrink: 1, marginVertical: SPACING.xs },

@@ -20,11 +20,25 @@ interface OrderListProps {
 export function OrderList(props: OrderListProps): ReactElement {
   const { orders, today, header, emptyState, footer } = props;
   const getFlags = useOrderFlags();
+
+  function renderCard(order: Order): ReactElement {
+    const { lockReason, shortages, hasDuplicateNumber } = getFlags(order);
+    return (
+      <OrderCard
+        order={order}
+        today={today}
+        isLocked={lockReason !== null}
+        hasLowStock={shortages.length > 0}
+        hasDuplicateNumber={hasDuplicateNumber}
+      />
+    );
+  }
+
   return (
     <CardList
       data={orders}
       keyExtractor={(order) => order.id}
-      renderItem={({ item }) => <OrderCard order={item} flags={getFlags(item)} today={today} />}
+      renderItem={({ item }) => renderCard(item)}
       ListHeaderComponent={<Stack style={{ marginBottom: SPACING.md }}>{header}</Stack>}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer ? <View style={{ marginTop: SPACING.md }}>{footer}</View> : null}
