@@ -22,8 +22,8 @@ export interface ColumnQuestion {
   chosenIndex: number | null;
 }
 
-/** No spool weighs this few grams, so such a column may well be in kilograms. */
-const MAX_AMBIGUOUS_WEIGHT = 20;
+/** No spool weighs this few grams, so such a weight may well be in kilograms. */
+export const MAX_AMBIGUOUS_WEIGHT = 20;
 
 /** True for "1,250", which is 1.25 or 1250. NaN compares as false, so both readings exist. */
 export function hasTwoReadings({ withDecimalPoint, withDecimalComma }: NumberCell): boolean {
@@ -78,12 +78,6 @@ export function createSeparatorChoices(cell: NumberCell, factor: number): Questi
     answer: { separatorRole },
     exampleValue: getReading(cell, separatorRole) * factor,
   }));
-}
-
-/** `weights` are the column's numbers that name no unit. Returns null when they must be grams. */
-export function findAmbiguousWeight(weights: readonly number[]): number | null {
-  if (weights.some((weight) => weight > MAX_AMBIGUOUS_WEIGHT)) return null;
-  return weights.find((weight) => weight > 0) ?? null;
 }
 
 export function createUnitChoices(weight: number): QuestionChoice[] {

@@ -3,8 +3,6 @@ import {
   areThousandsOfGrams,
   type ColumnQuestion,
   createSeparatorChoices,
-  createUnitChoices,
-  findAmbiguousWeight,
   findDecimalSeparator,
   findPlausibleRole,
   getReading,
@@ -54,22 +52,4 @@ export function chooseReadings(
     const role = plausibleRole ?? context.mapping.separatorRole;
     return role === undefined ? null : getReading(cell, role);
   });
-}
-
-/** Returns the factor for cells that name no unit, or null while the owner has not chosen one. */
-export function chooseFactor(
-  cells: readonly NumberCell[],
-  readings: readonly (number | null)[],
-  context: ColumnContext,
-): number | null {
-  if (context.headerFactor !== null || !isStockWeight(context.field))
-    return context.headerFactor ?? 1;
-  const weights = readings.map((reading, index) =>
-    cells[index]!.factor === null ? (reading ?? Infinity) : 0,
-  );
-  const weight = findAmbiguousWeight(weights);
-  if (weight === null) return 1;
-  const exampleText = cells[weights.indexOf(weight)]!.text;
-  context.questions.push({ kind: "unit", exampleText, choices: createUnitChoices(weight) });
-  return context.mapping.unitFactor ?? null;
 }

@@ -28,8 +28,9 @@ const TRUE_KEYWORDS = new Set(
   listKeywords("true, yes, 1, x, wahr, ja, verdadero, sí, verdadeiro, sim"),
 );
 
+const TOTAL_WORD = /total|totais|sum|soma|gesamt|ergebnis/i;
 const TOTAL_LABEL =
-  /^(grand ?|sub[ -]?)?(totals?|sum|(gesamt|zwischen|end)?summe|(ins)?gesamt|suma|soma|totales|totais)( (general|geral|cost|price|value))? ?[:=]?$/i;
+  /^(grand ?|sub[ -]?)?(totals?|sum|(gesamt|zwischen|end)?summe|(ins)?gesamt|(gesamt|teil)?ergebnis|suma|soma|totales|totais)( (general|geral|cost|price|value))? ?[:=]?$/i;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|n\/?a|n\/d|k\. ?a\.|none|null)$/i;
 
 /** Returns the first known material type that `text` names: PLA for "Silk PLA+". */
@@ -64,8 +65,12 @@ export function isTrueKeyword(text: string): boolean {
   return TRUE_KEYWORDS.has(createKeyword(text));
 }
 
+/** Also true for the subtotal of a group, such as "PLA Total". */
 export function isTotalLabel(text: string): boolean {
-  return TOTAL_LABEL.test(text);
+  if (!TOTAL_WORD.test(text)) return false;
+  const words = text.split(" ");
+  const labelWords = words.filter((word) => findCategory(word) === null);
+  return TOTAL_LABEL.test(labelWords.join(" "));
 }
 
 /** True for what people type in place of a value, such as "-" or "n/a". */

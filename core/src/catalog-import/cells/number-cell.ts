@@ -50,11 +50,13 @@ export function createNumberCellParser(field: NumberField): (cell: Cell) => Numb
     // A number format can show a unit or a currency. A date, a boolean or an error is no number.
     const { factor, currencyMark } = parseText(text) ?? NO_AFFIX;
     const value = cell.t === "n" ? (cell.v as number) : NaN;
+    // A format may hold the sign of a currency that `removeCurrencyMark` does not know.
+    const showsUnit = text.endsWith("%") || (!field.isMoney && /\p{L}/u.test(text));
     return {
       text: text === "" ? String(cell.v) : text,
       withDecimalPoint: value,
       withDecimalComma: value,
-      factor: Number.isNaN(factor) && !text.endsWith("%") ? null : factor,
+      factor: Number.isNaN(factor) && !showsUnit ? null : factor,
       currencyMark,
     };
   };

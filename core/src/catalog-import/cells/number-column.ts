@@ -2,7 +2,8 @@ import { roundQuantity } from "../../money/decimal";
 import type { ColumnMapping } from "../mapping/column-mapping";
 import type { Table } from "../mapping/table";
 import type { ColumnQuestion, QuestionChoice } from "./column-question";
-import { chooseFactor, chooseReadings, type ColumnContext } from "./column-readings";
+import { chooseReadings, type ColumnContext } from "./column-readings";
+import { createUnitChooser, type UnitChoice } from "./column-units";
 import { removeCurrencyMark } from "./currency-marks";
 import { expandResults, listDistinctCells } from "./distinct-cells";
 import { createNumberCellParser, type NumberCell } from "./number-cell";
@@ -36,14 +37,14 @@ export function checkNumber(
 function convertReading(
   { text, factor: cellFactor }: NumberCell,
   reading: number | null,
-  columnFactor: number | null,
+  chooseUnit: (reading: number) => UnitChoice,
   field: NumberFieldName,
 ): number | RowProblem {
-  const factor = cellFactor ?? columnFactor;
   if (Number.isNaN(reading)) return createProblem("notNumber", field, text);
-  if (Number.isNaN(factor)) return createProblem("unknownUnit", field, text);
+  if (Number.isNaN(cellFactor)) return createProblem("unknownUnit", field, text);
   if (reading === null) return createProblem("ambiguousSeparator", field, text);
-  if (factor === null) return createProblem("ambiguousUnit", field, text);
+  const factor = cellFactor ?? chooseUnit(reading);
+  if (typeof factor === "string") return createProblem(factor, field, text);
   return checkNumber(reading * factor, field, text);
 }
 
@@ -66,7 +67,7 @@ export function readNumberColumn(
 ): NumberColumn {
   const { columnIndex } = mapping;
   const { units, isMoney } = NUMBER_FIELDS[field];
-  const { header } = table.columns.find((column) => column.index === columnIndex)!;
+  const header = table.headers[columnIndex] ?? "";
   const distinctCells = listDistinctCells(table.rows, columnIndex);
   const parsedCells = distinctCells.cells.map(createNumberCellParser(NUMBER_FIELDS[field]));
   const cells = parsedCells.filter((cell) => cell !== null);
@@ -74,11 +75,11 @@ export function readNumberColumn(
   const headerFactor = findHeaderFactor(header, units);
   const context: ColumnContext = { field, mapping, headerFactor, questions: [] };
   const readings = chooseReadings(cells, context);
-  const factor = chooseFactor(cells, readings, context);
+  const chooseUnit = createUnitChooser(cells, readings, context);
 
   let readingIndex = 0;
   const results = parsedCells.map((cell) =>
-    cell === null ? undefined : convertReading(cell, readings[readingIndex++]!, factor, field),
+    cell === null ? undefined : convertReading(cell, readings[readingIndex++]!, chooseUnit, field),
   );
 
   const currencyMarks = new Set<string>();

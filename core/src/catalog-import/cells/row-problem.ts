@@ -15,13 +15,15 @@ export type ProblemCode =
   | "unknownTechnology"
   | "invalidColour"
   | "extraCells"
+  | "likelyYears"
+  | "otherTable"
   | "severalMatches";
 
 /** Why a row cannot be imported. The owner reads the text under `spreadsheets.problem.<code>`. */
 export interface RowProblem {
   code: ProblemCode;
   field: ColumnField;
-  /** The cell as the owner wrote it. */
+  /** The cell as the owner wrote it. For `otherTable`, the number of that table's header row. */
   text: string;
   limit?: number;
 }

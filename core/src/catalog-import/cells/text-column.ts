@@ -38,8 +38,12 @@ export function readTextColumn(
   columnIndex: number,
   field: ColumnField,
 ): CellResult<string>[] {
-  const distinctCells = listDistinctCells(table.rows, columnIndex);
   const isCsv = table.delimiter !== null;
+  // Names rarely repeat, so finding the distinct ones would cost more than it saves.
+  if (field === "name") {
+    return table.rows.map((row) => readText(getCellText(row[columnIndex]), field, isCsv));
+  }
+  const distinctCells = listDistinctCells(table.rows, columnIndex);
   const results = distinctCells.cells.map((cell) => readText(getCellText(cell), field, isCsv));
   return expandResults(distinctCells, results);
 }

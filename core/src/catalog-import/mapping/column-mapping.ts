@@ -7,6 +7,8 @@ export interface ColumnMapping {
   separatorRole?: "decimal" | "grouping";
   /** Grams per unit, where a weight column could be in grams or in kilograms. */
   unitFactor?: number;
+  /** Set on the name column when its cells state the spool's weight, as "Silk PLA 250g" does. */
+  statesWeight?: boolean;
 }
 
 /** The mapped columns. A column and a field each occur at most once. */
@@ -24,18 +26,28 @@ export function assignField(
   return field === null ? others : [...others, { columnIndex, field }];
 }
 
-export function answerQuestion(
+export function updateColumn(
   mapping: Mapping,
   columnIndex: number,
-  answer: Partial<ColumnMapping>,
+  changes: Partial<ColumnMapping>,
 ): Mapping {
   return mapping.map((column) =>
-    column.columnIndex === columnIndex ? { ...column, ...answer } : column,
+    column.columnIndex === columnIndex ? { ...column, ...changes } : column,
   );
 }
 
 export function hasField(mapping: Mapping, field: ColumnField): boolean {
   return mapping.some((column) => column.field === field);
+}
+
+export function findColumnIndex(mapping: Mapping, field: ColumnField): number | undefined {
+  return mapping.find((column) => column.field === field)?.columnIndex;
+}
+
+export function hasSpoolWeight(mapping: Mapping): boolean {
+  return mapping.some(
+    ({ field, statesWeight }) => field === "spoolWeight" || field === "listWeight" || statesWeight,
+  );
 }
 
 export type MissingField = "category" | "name" | "spoolWeight" | "packSize";
@@ -47,7 +59,7 @@ export function findMissingField(mapping: Mapping, target: ImportTarget): Missin
   // A material can be named after its brand, type and colour.
   if (!isMapped("name") && !(target === "materials" && isMapped("type"))) return "name";
   const needsWeight = isMapped("spoolPrice") && !isMapped("pricePerKg");
-  if (needsWeight && !isMapped("spoolWeight") && !isMapped("listWeight")) return "spoolWeight";
+  if (needsWeight && !hasSpoolWeight(mapping)) return "spoolWeight";
   const needsSize = isMapped("packPrice") && !isMapped("unitCost");
   return needsSize && !isMapped("packSize") ? "packSize" : null;
 }

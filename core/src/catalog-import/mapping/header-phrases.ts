@@ -25,6 +25,10 @@ export const PRICE_QUALIFIERS = `net, gross, incl, excl, inc, ex, including, exc
   vat, tax, paid, average, avg, approx, current, list, filament, material, printer, item, part, netto,
   brutto, inkl, exkl, zzgl, mit, ohne, mwst, ust, neto, bruto, con, sin, iva, com, sem, impostos`;
 
+/** These name a weight only with a unit, in the header or in the cells. */
+export const QUANTITY_PHRASES = "quantity, qty, anzahl, menge, cantidad, quantidade, qtd, saldo";
+export const SIZE_PHRASES = "size, größe, groesse, tamaño, tamanho, contenido, conteúdo";
+
 /**
  * Headers in English, German, Spanish and Portuguese, besides each field's own label. A unit may
  * follow any of them. The fields claim their columns in this order, each by its earliest phrase.
@@ -61,13 +65,14 @@ export const HEADER_PHRASES: Record<ColumnField, string> = {
   diameterMm: "filament diameter, dia",
   gramsLeft: `remaining weight, remaining, grams remaining, weight left, weight remaining, left, stock,
     spool grams left, stocked grams, on hand, rest, restgewicht, verbleibend, bestand, lagerbestand,
-    restante, peso restante, existencias, estoque`,
+    restante, peso restante, existencias, estoque, ${QUANTITY_PHRASES}`,
   spoolPrice: `spool price, spool cost, roll price, per spool, spulenpreis, rollenpreis,
     ${combineWithPriceWords("per spool, per roll, per spule, per rolle, per bobina, bobina, per rollo, per rolo, rolo, per carretel")}`,
   spoolWeight: `net weight, filament weight, initial weight, spool size, roll weight, weight,
-    nettogewicht, gewicht, inhalt, peso neto, peso líquido, peso inicial, peso, peso do rolo`,
+    nettogewicht, gewicht, inhalt, peso neto, peso líquido, peso inicial, peso, peso do rolo,
+    ${SIZE_PHRASES}`,
   spoolCount: `spools, rolls, spool count, number of spools, spulen, rollen, bobinas, rolos,
-    quantity, qty, anzahl, menge, cantidad, quantidade, qtd`,
+    ${QUANTITY_PHRASES}`,
   usedGrams: "used weight, used, grams used, verbraucht, usado, peso usado",
   listPrice: "filament list price",
   listWeight: "filament list weight",

@@ -15,15 +15,27 @@ const MAX_CANDIDATE_COUNT = 20;
 /** A row with this many known headers is the header, even when it also holds a number. */
 const CERTAIN_MATCH_COUNT = 3;
 
+function createCandidate(sheet: Sheet, rowIndex: number): HeaderCandidate {
+  return { rowIndex, texts: listCellTexts(sheet.rows[rowIndex]).filter(Boolean) };
+}
+
 /** Returns the sheet's first filled rows, one of which is usually the header. */
-export function listHeaderCandidates(sheet: Sheet): HeaderCandidate[] {
+function listHeaderCandidates(sheet: Sheet): HeaderCandidate[] {
   const candidates: HeaderCandidate[] = [];
   for (let rowIndex = 0; rowIndex < sheet.rows.length; rowIndex += 1) {
     if (isRowEmpty(sheet.rows[rowIndex])) continue;
-    candidates.push({ rowIndex, texts: listCellTexts(sheet.rows[rowIndex]).filter(Boolean) });
+    candidates.push(createCandidate(sheet, rowIndex));
     if (candidates.length === MAX_CANDIDATE_COUNT) break;
   }
   return candidates;
+}
+
+/** Returns the sheet's first filled rows and those at `rowIndexes`, for the owner to choose from. */
+export function listHeaderChoices(sheet: Sheet, rowIndexes: readonly number[]): HeaderCandidate[] {
+  const firstIndexes = listHeaderCandidates(sheet).map(({ rowIndex }) => rowIndex);
+  return [...new Set([...firstIndexes, ...rowIndexes])]
+    .sort((first, second) => first - second)
+    .map((rowIndex) => createCandidate(sheet, rowIndex));
 }
 
 function scoreCandidate({ texts }: HeaderCandidate): number {

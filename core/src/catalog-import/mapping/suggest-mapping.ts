@@ -1,53 +1,51 @@
-import { findCategory, findMaterialType, findTechnology } from "../cells/keywords";
-import { parseNumberText } from "../cells/number-text";
+import { findWeightInName } from "../cells/name-weight";
+import { isMoneyField } from "../cells/number-fields";
 import { type ColumnField, type ImportTarget, listTargetFields } from "../fields";
 import { getCellText } from "../workbook/sheet";
-import { assignField, hasField, type Mapping } from "./column-mapping";
+import { splitAdjacentTables } from "./adjacent-tables";
+import {
+  assignField,
+  findColumnIndex,
+  hasField,
+  hasSpoolWeight,
+  type Mapping,
+  updateColumn,
+} from "./column-mapping";
+import { selectColumn, suitsValues } from "./column-values";
 import { FIELDS_BY_PRIORITY, matchHeader } from "./match-header";
+import { selectCandidate } from "./select-candidate";
 import { suggestSpoolmanMapping } from "./spoolman";
 import type { Table, TableColumn } from "./table";
 
-/** A larger "quantity" is more likely a weight than a number of spools. */
-const MAX_SUGGESTED_SPOOL_COUNT = 50;
-
-function isSpoolCount(text: string): boolean {
-  const number = parseNumberText(text);
-  if (number === null) return true;
-  return number.affix === "" && number.withDecimalPoint <= MAX_SUGGESTED_SPOOL_COUNT;
-}
-
-/** A header such as "Type" or "Quantity" has several meanings, which the values tell apart. */
-function suitsValues(field: ColumnField, { samples }: TableColumn): boolean {
-  if (field === "category") return samples.some(findCategory);
-  if (field === "technology") return samples.every(findTechnology);
-  return field !== "spoolCount" || samples.every(isSpoolCount);
-}
-
-/** Of "Material" and "Type", the material's type is in the column that says just PLA or PETG. */
-function hasBareMaterialType({ samples }: TableColumn): boolean {
-  return samples.some((text) => !text.includes(" ") && findMaterialType(text) !== null);
-}
-
-function matchColumns(table: Table, fields: readonly ColumnField[]): Mapping {
-  const matches = new Map(table.columns.map((column) => [column, matchHeader(column.header)]));
+function matchColumns(columns: readonly TableColumn[], fields: readonly ColumnField[]): Mapping {
+  const matches = new Map(columns.map((column) => [column, matchHeader(column.header)]));
   return FIELDS_BY_PRIORITY.filter((field) => fields.includes(field)).flatMap((field) => {
     const candidates = [...matches.keys()]
       .filter((column) => matches.get(column)!.has(field) && suitsValues(field, column))
       .sort((first, second) => matches.get(first)!.get(field)! - matches.get(second)!.get(field)!);
-    const column = (field === "type" && candidates.find(hasBareMaterialType)) || candidates[0];
+    const column = selectColumn(field, candidates);
     if (column === undefined) return [];
     matches.delete(column);
     return [{ columnIndex: column.index, field }];
   });
 }
 
-function findColumnIndex(mapping: Mapping, field: ColumnField): number | undefined {
-  return mapping.find((column) => column.field === field)?.columnIndex;
+/** Beside a plain "Price", a name such as "Silk PLA 250g" says what that price buys. */
+function resolveWeightInName(mapping: Mapping, table: Table, target: ImportTarget): Mapping {
+  const nameIndex = findColumnIndex(mapping, "name");
+  const needsWeight =
+    listTargetFields(target).includes("spoolWeight") &&
+    mapping.some(({ field }) => isMoneyField(field)) &&
+    !hasField(mapping, "spoolWeight") &&
+    !hasField(mapping, "pricePerKg");
+  if (nameIndex === undefined || !needsWeight) return mapping;
+  const hasWeights = table.rows.some((row) => findWeightInName(getCellText(row[nameIndex])));
+  return hasWeights ? updateColumn(mapping, nameIndex, { statesWeight: true }) : mapping;
 }
 
 function selectPriceField(mapping: Mapping, target: ImportTarget): ColumnField {
   if (target === "printers") return "purchasePrice";
-  if (target === "materials") return hasField(mapping, "spoolWeight") ? "spoolPrice" : "pricePerKg";
+  if (target === "materials") return hasSpoolWeight(mapping) ? "spoolPrice" : "pricePerKg";
   return hasField(mapping, "packSize") ? "packPrice" : "unitCost";
 }
 
@@ -97,5 +95,9 @@ export function suggestMapping(table: Table, target: ImportTarget): Mapping {
   const spoolmanMapping = target === "materials" ? suggestSpoolmanMapping(table) : null;
   if (spoolmanMapping !== null) return spoolmanMapping;
   const fields = [...listTargetFields(target), "price", "purchasePrice", "unitCost"] as const;
-  return resolveBrand(resolveName(resolvePrice(matchColumns(table, fields), target)), table);
+  const candidates = splitAdjacentTables(table.columns).map((columns) => {
+    const mapping = resolveWeightInName(resolveName(matchColumns(columns, fields)), table, target);
+    return { title: "", columns, mapping: resolvePrice(mapping, target) };
+  });
+  return resolveBrand(selectCandidate(candidates, target).mapping, table);
 }

@@ -2,6 +2,7 @@ import { roundQuantity } from "../../money/decimal";
 import { DEFAULT_MATERIAL_FIELDS } from "../../workshop/material";
 import { parseColour } from "../cells/colours";
 import { findMaterialType, isTrueKeyword, normalizeMaterialType } from "../cells/keywords";
+import { findWeightInName } from "../cells/name-weight";
 import type { RowProblem } from "../cells/row-problem";
 import { hasField, type Mapping } from "../mapping/column-mapping";
 import { memoizeByText } from "../memoize";
@@ -31,6 +32,12 @@ function calculateGramsLeft(cells: RowCells): number | undefined {
   return Math.max(0, roundQuantity(stockedGrams - (cells.usedGrams ?? 0)));
 }
 
+/** A name without a weight is that of a standard spool. */
+function addWeightFromName(cells: RowCells): RowCells {
+  const listWeight = findWeightInName(cells.name ?? "") ?? DEFAULT_MATERIAL_FIELDS.stockedGrams;
+  return { listWeight, ...cells };
+}
+
 /** Returns a reader of material rows. It caches the few types and colours that a sheet repeats. */
 export function createMaterialReader(
   mapping: Mapping,
@@ -40,7 +47,11 @@ export function createMaterialReader(
   const getType = memoizeByText(normalizeMaterialType);
   const getCategoryType = memoizeByText((text) => findMaterialType(text) && getType(text));
 
-  return (cells, rowNumber) => {
+  const isWeightInName =
+    mapping.some(({ statesWeight }) => statesWeight) && !hasField(mapping, "pricePerKg");
+
+  return (rowCells, rowNumber) => {
+    const cells = isWeightInName ? addWeightFromName(rowCells) : rowCells;
     const colour = cells.colour === undefined ? undefined : getColour(cells.colour);
     if (colour === null) return { code: "invalidColour", field: "colour", text: cells.colour! };
     const categoryType = cells.category === undefined ? null : getCategoryType(cells.category);

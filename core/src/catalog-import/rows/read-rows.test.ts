@@ -102,3 +102,12 @@ it("imports a material that is named Total", async () => {
 
   expect(values).toMatchObject([{ name: "Total" }]);
 });
+
+it.each(["PLA Total", "Total PLA", "PLA Ergebnis", "Gesamtergebnis"])(
+  "skips the subtotal %j",
+  async (label) => {
+    const { values } = await previewFile(`name,price\nGold,20\n${label},20`, "materials");
+
+    expect(values).toMatchObject([{ name: "Gold" }]);
+  },
+);

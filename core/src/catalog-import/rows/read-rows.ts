@@ -7,10 +7,10 @@ import {
   type ImportTarget,
   listTargetFields,
 } from "../fields";
-import type { Mapping } from "../mapping/column-mapping";
-import type { Table } from "../mapping/table";
+import { findColumnIndex, type Mapping } from "../mapping/column-mapping";
+import type { OtherTable, Table } from "../mapping/table";
 import { memoizeByText } from "../memoize";
-import { getCellText } from "../workbook/sheet";
+import { getCellText, listCellTexts } from "../workbook/sheet";
 import type { InvalidRow, RowCells, SkippedRow, ValidRow } from "./catalog-row";
 import { checkDerivedValues, createWidthCheck } from "./check-row";
 import { readHardwareRow } from "./hardware-row";
@@ -89,15 +89,24 @@ function createTargetReader(
   };
 }
 
+function listOtherRows({ headerRowIndex, rows, rowNumbers }: OtherTable): InvalidRow[] {
+  const problem: RowProblem = { code: "otherTable", field: "name", text: `${headerRowIndex + 1}` };
+  return rows.map((row, index) => ({
+    rowNumber: rowNumbers[index]!,
+    name: listCellTexts(row).find(Boolean) ?? "",
+    problem,
+  }));
+}
+
 /** Reads every row of `fullTable`. Each is then valid, invalid or skipped: none is dropped. */
 export function readRows(fullTable: Table, target: ImportTarget, mapping: Mapping): CatalogRows {
   const { table, skippedRows } = removeSkippedRows(fullTable, mapping);
   const { columns, questions, currencyMarks } = readColumns(table, mapping);
   const readRow = createTargetReader(target, columns, mapping);
   const checkWidth = createWidthCheck(table);
-  const nameIndex = mapping.find(({ field }) => field === "name")?.columnIndex ?? 0;
+  const nameIndex = findColumnIndex(mapping, "name") ?? 0;
   const validRows: ValidRow[] = [];
-  const invalidRows: InvalidRow[] = [];
+  const invalidRows = table.otherTables.flatMap(listOtherRows);
 
   table.rows.forEach((row, rowIndex) => {
     const rowNumber = table.rowNumbers[rowIndex]!;

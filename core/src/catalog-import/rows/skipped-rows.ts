@@ -1,6 +1,7 @@
 import { isTotalLabel } from "../cells/keywords";
 import { resemblesNumber } from "../cells/number-text";
-import type { Mapping } from "../mapping/column-mapping";
+import { findColumnIndex, type Mapping } from "../mapping/column-mapping";
+import { isRepeatedHeader } from "../mapping/stacked-tables";
 import type { Table } from "../mapping/table";
 import { getCellText, listCellTexts, type Row } from "../workbook/sheet";
 import type { SkippedRow } from "./catalog-row";
@@ -11,17 +12,13 @@ function findTotalLabel(row: Row): string | null {
   return labels.length === 1 && isTotalLabel(labels[0]!) ? labels[0]! : null;
 }
 
-function isRepeatedHeader(row: Row, table: Table): boolean {
-  return table.columns.every(({ index, header }) => header.startsWith(getCellText(row[index])));
-}
-
 /** Takes totals rows and repeated headers out, before their cells can influence a column. */
 export function removeSkippedRows(
   table: Table,
   mapping: Mapping,
 ): { table: Table; skippedRows: SkippedRow[] } {
-  const nameIndex = mapping.find(({ field }) => field === "name")?.columnIndex ?? 0;
-  const nameHeader = table.columns.find(({ index }) => index === nameIndex)?.header;
+  const nameIndex = findColumnIndex(mapping, "name") ?? 0;
+  const nameHeader = table.headers[nameIndex];
   const rows: Row[] = [];
   const rowNumbers: number[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -30,7 +27,7 @@ export function removeSkippedRows(
     const rowNumber = table.rowNumbers[index]!;
     const name = getCellText(row[nameIndex]);
     let text = name === "" || isTotalLabel(name) ? findTotalLabel(row) : null;
-    if (name !== "" && name === nameHeader && isRepeatedHeader(row, table)) text = name;
+    if (name !== "" && name === nameHeader && isRepeatedHeader(row, table.headers)) text = name;
     if (text === null) {
       rows.push(row);
       rowNumbers.push(rowNumber);

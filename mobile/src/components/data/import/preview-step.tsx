@@ -1,9 +1,6 @@
 import { listForeignMarks } from "@layerworth/core/catalog-import/cells/currency-marks";
 import type { ImportSetup } from "@layerworth/core/catalog-import/import-setup";
-import {
-  answerQuestion,
-  type Mapping,
-} from "@layerworth/core/catalog-import/mapping/column-mapping";
+import { updateColumn, type Mapping } from "@layerworth/core/catalog-import/mapping/column-mapping";
 import {
   countImport,
   type ImportPlan,
@@ -108,7 +105,7 @@ export function PreviewStep({
                 key={`${question.columnIndex} ${question.kind}`}
                 question={question}
                 onAnswer={(answer) =>
-                  onMappingChange(answerQuestion(setup.mapping, question.columnIndex, answer))
+                  onMappingChange(updateColumn(setup.mapping, question.columnIndex, answer))
                 }
               />
             ))}

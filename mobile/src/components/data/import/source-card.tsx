@@ -1,11 +1,11 @@
 import { IMPORT_TARGETS } from "@layerworth/core/catalog-import/fields";
 import {
   changeTarget,
+  createSetup,
   type ImportSetup,
-  suggestSetup,
   suggestSetupAndTarget,
 } from "@layerworth/core/catalog-import/import-setup";
-import { listHeaderCandidates } from "@layerworth/core/catalog-import/mapping/header-row";
+import { listHeaderChoices } from "@layerworth/core/catalog-import/mapping/header-row";
 import type { Sheet } from "@layerworth/core/catalog-import/workbook/sheet";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import type { ReactElement } from "react";
@@ -26,7 +26,7 @@ export interface SourceCardProps {
   sheets: readonly Sheet[];
   setup: ImportSetup;
   /** Receives a function, because creating the setup of an oversized sheet throws. */
-  onChange: (createSetup: () => ImportSetup) => void;
+  onChange: (getSetup: () => ImportSetup) => void;
 }
 
 export function SourceCard({ fileName, sheets, setup, onChange }: SourceCardProps): ReactElement {
@@ -34,7 +34,10 @@ export function SourceCard({ fileName, sheets, setup, onChange }: SourceCardProp
   const formatter = useFormatter();
   const { sheet, table, target, headerRowIndex } = setup;
   const rowCount = table.rows.length;
-  const headerOptions = listHeaderCandidates(sheet).map(({ rowIndex, texts }) => ({
+  const headerRowIndexes = [setup, ...table.otherTables].flatMap(
+    (candidate) => candidate.headerRowIndex ?? [],
+  );
+  const headerOptions = listHeaderChoices(sheet, headerRowIndexes).map(({ rowIndex, texts }) => ({
     value: String(rowIndex),
     label: t("data.import.row", { number: rowIndex + 1 }),
     description: texts.join(" · ").slice(0, MAX_DESCRIPTION_LENGTH),
@@ -65,7 +68,7 @@ export function SourceCard({ fileName, sheets, setup, onChange }: SourceCardProp
           options={[{ value: NO_HEADER, label: t("data.import.noHeader") }, ...headerOptions]}
           value={String(headerRowIndex ?? NO_HEADER)}
           onChange={(value) =>
-            onChange(() => suggestSetup(sheet, target, value === NO_HEADER ? null : Number(value)))
+            onChange(() => createSetup(sheet, target, value === NO_HEADER ? null : Number(value)))
           }
         />
       </FieldRow>

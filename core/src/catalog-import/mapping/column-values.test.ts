@@ -1,0 +1,34 @@
+import { previewFile } from "../../../test/spreadsheet-files";
+
+it.each([
+  ["an empty spool beside the net weight", "spool weight (g);net weight (g)", "250;750"],
+  ["an empty spool in kilograms", "weight (kg);spool weight (kg)", "0,75;0,25"],
+  ["a full spool beside its current weight", "spool weight;weight", "750;930"],
+  ["a size with a unit", "size", "750 g"],
+])("divides the price by the filament's weight, given %s", async (_, headers, cells) => {
+  const { values } = await previewFile(`name;price;${headers}\nGold;18;${cells}`, "materials");
+
+  expect(values).toMatchObject([{ pricePerKg: 24 }]);
+});
+
+it("leaves a size that is a diameter unmapped", async () => {
+  const { values } = await previewFile("name,price,size\nGold,18,1.75 mm", "materials");
+
+  expect(values).toMatchObject([{ pricePerKg: 18 }]);
+});
+
+it("does not price a bottle of 500 ml as one kilogram", async () => {
+  const { problems } = await previewFile("name,price,size\nGrey resin,15,500 ml", "materials");
+
+  expect(problems).toEqual([[2, "unknownUnit"]]);
+});
+
+it.each([
+  ["Quantidade (kg)", "2,5", 2500],
+  ["Cantidad", "750 g", 750],
+  ["Menge", "3", 3000],
+])("reads %s of %s as %d grams left", async (header, cell, gramsLeft) => {
+  const { values } = await previewFile(`name;price/kg;${header}\nGold;20;${cell}`, "materials");
+
+  expect(values).toMatchObject([{ gramsLeft }]);
+});
