@@ -2,6 +2,7 @@ import "@layerworth/core/test/setup";
 
 import { act, configure } from "@testing-library/react-native";
 import { View } from "react-native";
+import { toast } from "sonner-native";
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -12,5 +13,5 @@ beforeEach(() => {
     .mockImplementation((callback) => callback(0, 0, 300, 48));
 });
 
-// Lets queued storage writes finish while the app is still mounted.
-afterEach(() => act(async () => undefined));
+// Ends the toasts' timers, and lets queued storage writes finish while the app is still mounted.
+afterEach(() => act(async () => toast.dismiss()));

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { createDecimalArbitrary } from "../../test/arbitraries";
-import { formatTypedNumber, parseTypedNumber } from "./typed-number";
+import { formatTypedAmount, formatTypedNumber, parseTypedNumber } from "./typed-number";
 
 it.each([
   ["12.5", 12.5],
@@ -39,4 +39,12 @@ it("reads back the text that it shows", () => {
       });
     }),
   );
+});
+
+it.each([
+  [22.5, "22,50"],
+  [22, "22"],
+  [0.035, "0,035"],
+])("shows the amount %d as %s", (value, expected) => {
+  expect(formatTypedAmount(value, ",")).toBe(expected);
 });

@@ -32,3 +32,9 @@ export function parseTypedNumber(text: string, groupingSeparator: string): Typed
 export function formatTypedNumber(value: number, decimalSeparator: string): string {
   return String(value).replace(".", decimalSeparator);
 }
+
+/** As `formatTypedNumber`, with 22.5 written as "22.50". */
+export function formatTypedAmount(value: number, decimalSeparator: string): string {
+  const text = formatTypedNumber(value, decimalSeparator);
+  return text.at(-2) === decimalSeparator ? `${text}0` : text;
+}

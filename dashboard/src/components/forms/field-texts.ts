@@ -1,5 +1,9 @@
 import type { Formatter } from "@layerworth/core/formatting/formatter";
-import { formatTypedNumber, parseTypedNumber } from "@layerworth/core/formatting/typed-number";
+import {
+  formatTypedAmount,
+  formatTypedNumber,
+  parseTypedNumber,
+} from "@layerworth/core/formatting/typed-number";
 import { describeIssue, type ValidationKey } from "@layerworth/core/i18n/validation-message";
 import type { z } from "zod";
 
@@ -18,12 +22,24 @@ const NUMBER_ERROR_KEYS = {
   ambiguous: "shared.validation.ambiguousNumber",
 } as const;
 
+const AMOUNT_FIELD_NAMES = new Set([
+  "amount",
+  "maintPerHour",
+  "nozzleCost",
+  "pricePerKg",
+  "purchasePrice",
+  "unitCost",
+]);
+
 export function formatFieldTexts(values: FieldValues, formatter: Formatter): FieldTexts {
   return Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [
-      name,
-      typeof value === "number" ? formatTypedNumber(value, formatter.decimalSeparator) : value,
-    ]),
+    Object.entries(values).map(([name, value]) => {
+      const formatValue = AMOUNT_FIELD_NAMES.has(name) ? formatTypedAmount : formatTypedNumber;
+      return [
+        name,
+        typeof value === "number" ? formatValue(value, formatter.decimalSeparator) : value,
+      ];
+    }),
   );
 }
 

@@ -1,4 +1,8 @@
-import { formatTypedNumber, parseTypedNumber } from "@layerworth/core/formatting/typed-number";
+import {
+  formatTypedAmount,
+  formatTypedNumber,
+  parseTypedNumber,
+} from "@layerworth/core/formatting/typed-number";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -46,8 +50,8 @@ export function NumberInput({
   function getText(): string {
     if (Object.is(parseValue(typedText), value)) return typedText;
     const hasNumber = value !== null && value !== emptyValue && Number.isFinite(value);
-    const text = hasNumber ? formatTypedNumber(value, decimalSeparator) : "";
-    return isAmount && text.at(-2) === decimalSeparator ? `${text}0` : text;
+    const formatValue = isAmount ? formatTypedAmount : formatTypedNumber;
+    return hasNumber ? formatValue(value, decimalSeparator) : "";
   }
 
   const text = getText();
