@@ -1,11 +1,17 @@
 import { defineConfig } from "@playwright/test";
 
-import baseConfig from "./playwright.config";
+import baseConfig, { PREVIEW_PROJECT } from "./playwright.config";
 
 export default defineConfig({
   ...baseConfig,
-  testMatch: "screenshots/*.screenshots.ts",
   outputDir: `../output/playwright-screenshots/${process.pid}`,
   fullyParallel: true,
-  globalSetup: "./support/preview-server.ts",
+  projects: [
+    PREVIEW_PROJECT,
+    {
+      name: "screenshots",
+      testMatch: "screenshots/*.screenshots.ts",
+      dependencies: [PREVIEW_PROJECT.name],
+    },
+  ],
 });

@@ -1,10 +1,11 @@
 import path from "node:path";
 
 import type { Language } from "@layerworth/core/i18n/languages";
-import { expect, type Page, test } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
 
 import { RESOURCES } from "../../mobile/src/i18n/translations";
+import { previewTest } from "./fixtures";
 import { Phone, SCREENSHOT_DIRECTORY } from "./phone";
 import { scaleText } from "./text-scale";
 
@@ -47,7 +48,7 @@ interface Scene {
 /** Runs `play` once per variant, and writes output/screenshots/phone/VARIANT/NAME.png. */
 export function defineScene(title: string, play: (scene: Scene) => Promise<void>) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
-    test(`${title} @${variantName}`, async ({ browser }) => {
+    previewTest(`${title} @${variantName}`, async ({ browser, previewUrl }) => {
       const { colorScheme, width, height, locale, fontScale } = variant;
       const viewport = { width, height };
       const page = await browser.newPage({ colorScheme, locale, viewport, deviceScaleFactor: 2 });
@@ -76,7 +77,7 @@ export function defineScene(title: string, play: (scene: Scene) => Promise<void>
         await page.setViewportSize(viewport);
       }
 
-      await play({ phone: new Phone(page, fontScale), t, capture });
+      await play({ phone: new Phone(page, previewUrl, fontScale), t, capture });
       await page.close();
       expect(pageErrors).toEqual([]);
     });
