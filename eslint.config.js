@@ -51,6 +51,7 @@ const hermesRules = {
       property,
       message: "Hermes creates a native Intl object on each call. Use the Formatter.",
     })),
+    { property: "localeCompare", message: "Hermes creates a native collator on each call." },
     { object: "Symbol", property: "species", message: HERMES_MESSAGE },
   ],
   "no-restricted-globals": [

@@ -26,7 +26,10 @@ export function selectOrders(allOrders: readonly Order[], month: string | null):
     payments: orders
       .flatMap((order) => order.payments.map((payment) => ({ order, payment })))
       .filter(({ payment }) => month === null || payment.paymentDate.startsWith(month))
-      .sort((first, second) => first.payment.paymentDate.localeCompare(second.payment.paymentDate)),
+      .sort(
+        (first, second) =>
+          Date.parse(first.payment.paymentDate) - Date.parse(second.payment.paymentDate),
+      ),
   };
 }
 
