@@ -24,7 +24,7 @@ const printerArbitrary = fc.record({
   purgeGramsPerChange: createDecimalArbitrary(5),
 });
 
-export const jobArbitrary = fc
+const jobArbitrary = fc
   .record({
     quantity: fc.integer({ min: 1, max: 100 }),
     printer: fc.option(printerArbitrary),

@@ -11,7 +11,7 @@ const AWKWARD_NAMES = [
 ];
 
 /** Names as the import stores them: trimmed, on one line, and with composed accents. */
-export const nameArbitrary = fc
+const nameArbitrary = fc
   .oneof(
     fc.constantFrom(...AWKWARD_NAMES),
     fc.string({ maxLength: 12 }),

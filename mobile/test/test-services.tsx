@@ -1,9 +1,9 @@
-import { createHash } from "node:crypto";
-
 import { createApiClient } from "@layerworth/core/api/api-client";
 import { createMemoryByteSource } from "@layerworth/core/file-import/byte-source";
 import { generateId, NOW } from "@layerworth/core/test/builders";
 import { createMemoryStorage } from "@layerworth/core/test/memory-storage";
+import { createMemoryLogoStore } from "@layerworth/core/test/sync/memory-logo-store";
+import { createMemoryTokenStore } from "@layerworth/core/test/sync/memory-token-store";
 import { View } from "react-native";
 
 import type { SharedFile } from "@/services/document-services";
@@ -48,27 +48,6 @@ function createFileService() {
   };
 }
 
-function createLogoStore() {
-  const logos = new Map<string, Uint8Array>();
-  return {
-    saveLogo: async (bytes: Uint8Array) => {
-      const hash = createHash("sha256").update(bytes).digest("hex");
-      logos.set(hash, bytes);
-      return hash;
-    },
-    readLogo: async (hash: string) => logos.get(hash) ?? null,
-  };
-}
-
-function createTokenStore() {
-  let token: string | null = null;
-  return {
-    getToken: async () => token,
-    setToken: async (value: string) => void (token = value),
-    deleteToken: async () => void (token = null),
-  };
-}
-
 async function rejectAsOffline(): Promise<Response> {
   throw new TypeError("Network request failed");
 }
@@ -88,9 +67,9 @@ export function createTestServices({ billingScenario, fetch }: TestServiceOption
     generateId,
     billing: createFakeBilling(billingScenario, getCurrentTime),
     storage: createMemoryStorage(),
-    tokenStore: createTokenStore(),
+    tokenStore: createMemoryTokenStore(),
     fileService: createFileService(),
-    logoStore: createLogoStore(),
+    logoStore: createMemoryLogoStore(),
     printService: {
       renderPdf: jest.fn(async (_html: string) => "file:///cache/document.pdf"),
       printPdf: jest.fn(async (_uri: string) => undefined),

@@ -7,10 +7,11 @@ import {
 } from "../records/collections";
 import type { RecordMetadata } from "../records/record-metadata";
 import { hasSameContent } from "../sync/conflicts/record-differences";
+import { getRecordKey } from "../sync/record-key";
 import { ONBOARDING_TIMESTAMP } from "../workshop/business-profile";
 
 /** The owner decides these, and the phone's version stays unless they choose the backup's. */
-export const CONFLICT_ACTIONS = ["editedOnPhone", "deletedOnPhone", "deletedInBackup"] as const;
+const CONFLICT_ACTIONS = ["editedOnPhone", "deletedOnPhone", "deletedInBackup"] as const;
 
 export type ConflictAction = (typeof CONFLICT_ACTIONS)[number];
 export type RestoreAction = "add" | "update" | "unchanged" | ConflictAction;
@@ -28,10 +29,6 @@ export type RestoreItem = { [C in CollectionName]: RestoreItemOf<C> }[Collection
 
 export function isConflict(action: RestoreAction): action is ConflictAction {
   return (CONFLICT_ACTIONS as readonly RestoreAction[]).includes(action);
-}
-
-export function getRestoreKey(collection: CollectionName, id: string): string {
-  return `${collection}:${id}`;
 }
 
 export function selectRestoreAction<T extends RecordMetadata>(
@@ -57,7 +54,7 @@ function planCollection<C extends CollectionName>(
   return backupRecords.map((backupRecord) => {
     const phoneRecord = phoneRecordsById.get(backupRecord.id);
     const action = selectRestoreAction(backupRecord, phoneRecord);
-    const key = getRestoreKey(collection, backupRecord.id);
+    const key = getRecordKey(collection, backupRecord.id);
     return { key, collection, action, backupRecord, phoneRecord };
   });
 }

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 
 import { quoteInputArbitrary } from "../../test/arbitraries";
-import { buildBackupFile, createMemoryLogoStore } from "../../test/backup-files";
+import { buildBackupFile } from "../../test/backup-files";
 import { buildMaterial, buildOrder, buildPrinter, buildProfile, NOW } from "../../test/builders";
 import { buildPngLogo } from "../../test/logo-images";
 import { openSeededStore } from "../../test/seeded-store";
+import { createMemoryLogoStore } from "../../test/sync/memory-logo-store";
 import {
   hardwareItemArbitrary,
   materialArbitrary,

@@ -3,8 +3,9 @@ import { applyLocalEdit } from "../storage/local-edit";
 import type { LogoStore } from "../storage/logo-store";
 import type { RecordEntry } from "../storage/record-entry";
 import type { RecordStore } from "../storage/record-store";
+import { getRecordKey } from "../sync/record-key";
 import { type Backup, BackupError } from "./backup-format";
-import { getRestoreKey, isConflict, isRestored, selectRestoreAction } from "./plan-restore";
+import { isConflict, isRestored, selectRestoreAction } from "./plan-restore";
 
 export interface RestoreOptions {
   recordStore: RecordStore;
@@ -22,7 +23,7 @@ function createRestoredEntries<C extends CollectionName>(
 ): RecordEntry<RecordOf<C>>[] {
   // Decided again at the write, because a sync may have changed the record since the preview.
   const action = selectRestoreAction(backupRecord, stored?.record);
-  if (!isRestored({ action, key: getRestoreKey(collection, backupRecord.id) }, chosenKeys))
+  if (!isRestored({ action, key: getRecordKey(collection, backupRecord.id) }, chosenKeys))
     return [];
 
   if (stored !== undefined && isConflict(action)) {

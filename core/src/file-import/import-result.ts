@@ -1,9 +1,10 @@
+import type { ImageMimeType } from "../bytes/signatures";
 import type { ScanPlan } from "./fdm/purge/scan-plan";
 
 // Quantities are as the file states them. Null means unknown.
 
 export interface Thumbnail {
-  mimeType: "image/png" | "image/jpeg";
+  mimeType: ImageMimeType;
   bytes: Uint8Array;
 }
 

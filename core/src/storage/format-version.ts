@@ -8,8 +8,6 @@ export type Migration = (storage: KeyValueStorage) => Promise<void>;
 /** The migration at index `i` upgrades version `i + 1` to version `i + 2`. */
 const MIGRATIONS: readonly Migration[] = [];
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
-
 export class UnsupportedFormatError extends Error {
   constructor(storedVersion: string, latestVersion: number) {
     super(`stored formatVersion ${storedVersion} is not an integer from 1 to ${latestVersion}`);

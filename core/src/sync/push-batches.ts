@@ -5,7 +5,7 @@ import {
   type RecordOf,
 } from "../records/collections";
 
-export const MAX_BATCH_RECORD_COUNT = 500;
+const MAX_BATCH_RECORD_COUNT = 500;
 /** Under the 1 MB default of common proxies, and small enough for a slow uplink and the timeout. */
 export const MAX_BATCH_BYTE_COUNT = 512 * 1024;
 

@@ -1,16 +1,16 @@
+import { detectImageMimeType, type ImageMimeType, PNG_SIGNATURE } from "../bytes/signatures";
+
 export interface LogoHeader {
-  mimeType: "image/png" | "image/jpeg";
+  mimeType: ImageMimeType;
   width: number;
   height: number;
 }
 
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const PNG_CHUNK_TYPES = { header: 0x49484452, imageData: 0x49444154, end: 0x49454e44 };
 /** Length, type and checksum. */
 const PNG_CHUNK_OVERHEAD = 12;
 const PNG_HEADER_LENGTH = 13;
 
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const JPEG_MARKER_PREFIX = 0xff;
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END_OF_IMAGE = 0xd9;
@@ -18,15 +18,6 @@ const JPEG_END_OF_IMAGE = 0xd9;
 const JPEG_START_OF_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 /** A frame segment up to the end of its width field. */
 const JPEG_FRAME_PREFIX_LENGTH = 9;
-
-function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte);
-}
-
-export function detectLogoMimeType(bytes: Uint8Array): LogoHeader["mimeType"] | null {
-  if (hasSignature(bytes, PNG_SIGNATURE)) return "image/png";
-  return hasSignature(bytes, JPEG_SIGNATURE) ? "image/jpeg" : null;
-}
 
 function readPngHeader(view: DataView): LogoHeader | null {
   let header: LogoHeader | null = null;
@@ -77,7 +68,7 @@ function readJpegHeader(bytes: Uint8Array, view: DataView): LogoHeader | null {
 
 /** Returns null unless `bytes` hold a PNG or JPEG whose structure is complete. */
 export function readLogoHeader(bytes: Uint8Array): LogoHeader | null {
-  const mimeType = detectLogoMimeType(bytes);
+  const mimeType = detectImageMimeType(bytes);
   if (mimeType === null) return null;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   return mimeType === "image/png" ? readPngHeader(view) : readJpegHeader(bytes, view);

@@ -1,5 +1,6 @@
+import { detectImageMimeType } from "../bytes/signatures";
 import { createDataUrl } from "../formatting/data-url";
-import { detectLogoMimeType, readLogoHeader } from "./logo-header";
+import { readLogoHeader } from "./logo-header";
 
 /** The server applies the same two limits. */
 export const MAX_LOGO_BYTES = 2 * 1024 * 1024;
@@ -10,7 +11,7 @@ export type LogoErrorCode = "tooLarge" | "unsupported" | "corrupt" | "tooManyPix
 /** Returns the reason why `bytes` cannot be the logo, or null when they can. */
 export function checkLogo(bytes: Uint8Array): LogoErrorCode | null {
   if (bytes.length > MAX_LOGO_BYTES) return "tooLarge";
-  if (detectLogoMimeType(bytes) === null) return "unsupported";
+  if (detectImageMimeType(bytes) === null) return "unsupported";
   const header = readLogoHeader(bytes);
   if (header === null || header.width === 0 || header.height === 0) return "corrupt";
   return header.width * header.height > MAX_LOGO_PIXEL_COUNT ? "tooManyPixels" : null;
@@ -18,6 +19,6 @@ export function checkLogo(bytes: Uint8Array): LogoErrorCode | null {
 
 /** Returns null unless `bytes` are a PNG or JPEG. */
 export function createLogoDataUrl(bytes: Uint8Array): string | null {
-  const mimeType = detectLogoMimeType(bytes);
+  const mimeType = detectImageMimeType(bytes);
   return mimeType && createDataUrl({ mimeType, bytes });
 }

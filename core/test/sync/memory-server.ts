@@ -1,5 +1,7 @@
 import type { ApiErrorCode, ApiSchemas } from "../../src/api/api-client";
+import { detectImageMimeType } from "../../src/bytes/signatures";
 import { isValidEmail, normalizeEmail } from "../../src/sync/credentials";
+import { MAX_LOGO_BYTES } from "../../src/workshop/logo";
 import { generateId } from "../builders";
 import { MemoryAccount, type StoredRecord } from "./memory-account";
 import { calculateHash } from "./memory-logo-store";
@@ -7,11 +9,6 @@ import type { SyncBackend } from "./sync-backend";
 
 const MAX_RECORD_COUNT = 500;
 const MAX_FAILURES_PER_CODE = 5;
-const MAX_LOGO_BYTE_COUNT = 2 * 1024 * 1024;
-const IMAGE_SIGNATURES = [
-  [0x89, 0x50, 0x4e, 0x47],
-  [0xff, 0xd8, 0xff],
-];
 
 export function createJsonResponse(body: unknown, status: number = 200): Response {
   const headers = { "Content-Type": "application/json" };
@@ -140,13 +137,10 @@ export class MemoryServer implements SyncBackend {
     return createJsonResponse(account.applyPush(body, since));
   }
 
-  private async receiveLogo(account: MemoryAccount, bytes: Uint8Array): Promise<Response> {
-    if (bytes.length > MAX_LOGO_BYTE_COUNT) return createErrorResponse(413, "payloadTooLarge");
-    const isImage = IMAGE_SIGNATURES.some((signature) =>
-      signature.every((byte, index) => bytes[index] === byte),
-    );
-    if (!isImage) return createErrorResponse(400, "invalidLogo");
-    account.logo = { bytes, hash: await calculateHash(bytes) };
+  private receiveLogo(account: MemoryAccount, bytes: Uint8Array): Response {
+    if (bytes.length > MAX_LOGO_BYTES) return createErrorResponse(413, "payloadTooLarge");
+    if (detectImageMimeType(bytes) === null) return createErrorResponse(400, "invalidLogo");
+    account.logo = { bytes, hash: calculateHash(bytes) };
     return createJsonResponse({ url: `${this.baseUrl}/media/logo`, hash: account.logo.hash });
   }
 }

@@ -17,7 +17,7 @@ export function generateEmail(): string {
   return `studio-${generateId().slice(-8)}@example.com`;
 }
 
-export function sortRecordLists(records: RecordLists): RecordLists {
+function sortRecordLists(records: RecordLists): RecordLists {
   const lists = Object.entries(records).map(([name, list]) => [
     name,
     [...list].sort((first, second) => first.id.localeCompare(second.id)),

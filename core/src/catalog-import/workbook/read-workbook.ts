@@ -1,6 +1,7 @@
 import { unzipSync } from "fflate";
 import type { WorkBook, WorkSheet } from "xlsx";
 
+import { hasSignature } from "../../bytes/signatures";
 import type { ByteSource } from "../../file-import/byte-source";
 import { loadSheetJs, type SheetJs } from "../../spreadsheet-export/load-sheetjs";
 import { prepareCsvText } from "./csv-text";
@@ -17,10 +18,6 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Leaves room for a title, the header and empty rows. */
 const MAX_CSV_ROW_COUNT = 2 * MAX_DATA_ROW_COUNT + 100;
-
-function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte);
-}
 
 function readCsvSheet(sheetJs: SheetJs, bytes: Uint8Array): Sheet {
   const { text, delimiter } = prepareCsvText(bytes);

@@ -5,7 +5,7 @@ import { assertWithinLimit, ImportError } from "../import-error";
 import type { WorkScheduler } from "../work-scheduler";
 import { createEntryDecoder, MAX_CHUNK_BYTES } from "./entry-decoder";
 import { readRange, readRecord } from "./read-record";
-import { normaliseEntryName, readZipDirectory, type ZipEntry } from "./zip-directory";
+import { normalizeEntryName, readZipDirectory, type ZipEntry } from "./zip-directory";
 
 /** Receives at most 32 KiB. Returning "stop" skips the rest of the entry. */
 export type ChunkHandler = (chunk: Uint8Array) => "stop" | void;
@@ -35,7 +35,7 @@ export class ZipArchive {
 
   /** Ignores case and a leading slash, as part names in 3MF and UFP packages do. */
   findEntry(name: string): ZipEntry | null {
-    return this.entriesByLowerCaseName.get(normaliseEntryName(name).toLowerCase()) ?? null;
+    return this.entriesByLowerCaseName.get(normalizeEntryName(name).toLowerCase()) ?? null;
   }
 
   /** Verifies the entry's size and CRC-32, unless `onChunk` stops early. */

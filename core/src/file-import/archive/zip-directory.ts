@@ -31,7 +31,7 @@ const ZIP64_FIELD_ORDER = ["size", "compressedSize", "localHeaderOffset"] as con
 
 const nameDecoder = new TextDecoder("utf-8");
 
-export function normaliseEntryName(name: string): string {
+export function normalizeEntryName(name: string): string {
   return name.replaceAll("\\", "/").replace(/^\/+/, "");
 }
 
@@ -105,7 +105,7 @@ function parseDirectoryRecord(
 
   const nameBytes = new Uint8Array(directory.buffer, directory.byteOffset + nameOffset, nameSize);
   const entry: ZipEntry = {
-    name: normaliseEntryName(nameDecoder.decode(nameBytes)),
+    name: normalizeEntryName(nameDecoder.decode(nameBytes)),
     isEncrypted: (directory.getUint16(offset + 8, true) & 1) === 1,
     compressionMethod: directory.getUint16(offset + 10, true),
     crc32: directory.getInt32(offset + 16, true),

@@ -6,7 +6,8 @@ import {
   reverseWinding,
 } from "../../../test/fixtures/mesh-shapes";
 import { buildBinaryStl, buildCubeStl } from "../../../test/fixtures/mesh-stl";
-import { concatBytes, PNG_BYTES } from "../../../test/fixtures/zip-builder";
+import { PNG_BYTES } from "../../../test/fixtures/zip-builder";
+import { concatenateBytes } from "../../bytes/concatenate-bytes";
 import { ImportCancelledError, WorkScheduler } from "../work-scheduler";
 import { readMeshFile } from "./read-mesh-file";
 
@@ -24,10 +25,10 @@ it.each([
   ["a header that imitates ASCII", buildBinaryStl(buildCube(10), "solid a\nfacet vertex 1 2 3")],
   ["inward winding", buildBinaryStl(reverseWinding(buildCube(10)))],
   ["a position far from the origin", buildBinaryStl(buildCube(10, [5e6, -5e6, 5e6]))],
-  ["trailing bytes", concatBytes([buildBinaryStl(buildCube(10), "solid a"), [13, 10, 26]])],
+  ["trailing bytes", concatenateBytes([buildBinaryStl(buildCube(10), "solid a"), [13, 10, 26]])],
   ["a triangle count of 0", buildCubeStl(10).fill(0, 80, 84)],
   ["NaN as a normal", buildCubeStl(10).fill(0xff, 84, 96)],
-  ["an unaligned buffer", concatBytes([[0], buildCubeStl(10)]).subarray(1)],
+  ["an unaligned buffer", concatenateBytes([[0], buildCubeStl(10)]).subarray(1)],
 ])("measures a cube with %s", async (_, bytes) => {
   expect(await readMesh(bytes)).toMatchObject(ONE_CM_CUBE);
 });
@@ -84,7 +85,10 @@ it.each([
   ["G-code", "G1 X10.5 Y20 E0.4\n".repeat(50)],
   ["prose", "Solid oak table, with a vertex of 3 legs.\n".repeat(10)],
   ["zeros", new Uint8Array(584)],
-  ["an image", concatBytes([PNG_BYTES, new Uint8Array(72), [9, 0, 0, 0], Array(600).fill(0xe3)])],
+  [
+    "an image",
+    concatenateBytes([PNG_BYTES, new Uint8Array(72), [9, 0, 0, 0], Array(600).fill(0xe3)]),
+  ],
 ])("returns null for %s", async (_, content) => {
   expect(await readMesh(content)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import type { ApiClient } from "../../api/api-client";
 import { createResponseError, RequestError } from "./request-error";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface Connection {
   apiClient: ApiClient;

@@ -21,7 +21,7 @@ export function describeLogoContract(getBackend: () => SyncBackend) {
 
       await uploadLogo(connection, SQUARE_LOGO);
 
-      expect((await pullPage(connection, null)).logoHash).toBe(await calculateHash(SQUARE_LOGO));
+      expect((await pullPage(connection, null)).logoHash).toBe(calculateHash(SQUARE_LOGO));
     });
 
     it("refuses a file that is no image", async () => {

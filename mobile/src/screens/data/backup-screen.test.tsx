@@ -1,4 +1,4 @@
-import { buildBackupFile, createMemoryLogoStore } from "@layerworth/core/test/backup-files";
+import { buildBackupFile } from "@layerworth/core/test/backup-files";
 import {
   buildMaterial,
   buildOrder,
@@ -6,6 +6,7 @@ import {
   buildProfile,
 } from "@layerworth/core/test/builders";
 import { buildPngLogo } from "@layerworth/core/test/logo-images";
+import { createMemoryLogoStore } from "@layerworth/core/test/sync/memory-logo-store";
 import { screen } from "@testing-library/react-native";
 
 import { openTab, press } from "@test/interactions";

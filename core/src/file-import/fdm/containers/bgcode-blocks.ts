@@ -1,11 +1,11 @@
 import { buf as updateCrc32 } from "crc-32";
 import { Unzlib } from "fflate";
 
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 import { readRange, readRecord } from "../../archive/read-record";
 import type { ByteSource } from "../../byte-source";
 import { assertWithinLimit, ImportError } from "../../import-error";
 import type { WorkScheduler } from "../../work-scheduler";
-import { concatenateBytes } from "../concatenate-bytes";
 
 export const BLOCK_TYPE = {
   fileMetadata: 0,

@@ -5,7 +5,8 @@ import {
   readSlicedFile,
   scanFirstPlate,
 } from "../../../../test/fixtures/fdm-import";
-import { buildZip, concatBytes, PNG_BYTES } from "../../../../test/fixtures/zip-builder";
+import { buildZip, PNG_BYTES } from "../../../../test/fixtures/zip-builder";
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 
 describe("UltiMaker package", () => {
   it("links each extruder to its material by GUID", async () => {
@@ -55,7 +56,7 @@ describe("other archives of G-code", () => {
 
   it("reads estimates at the end of a long entry", async () => {
     const moves = encodeLines(["G1 X1 Y1 E.5\n".repeat(70_000)]);
-    const bytes = buildZip({ "größe.gcode": concatBytes([moves, buildSingleColourGcode()]) });
+    const bytes = buildZip({ "größe.gcode": concatenateBytes([moves, buildSingleColourGcode()]) });
 
     expect(await readFirstPlate(bytes)).toMatchObject({ printSeconds: 9000, totalGrams: 45 });
   });

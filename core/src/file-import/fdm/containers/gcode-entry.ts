@@ -1,7 +1,7 @@
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 import type { ZipArchive } from "../../archive/zip-archive";
 import type { ZipEntry } from "../../archive/zip-directory";
 import type { WorkScheduler } from "../../work-scheduler";
-import { concatenateBytes } from "../concatenate-bytes";
 import { type ParsedGcode, parseGcode } from "../summary/parse-gcode";
 import { type GcodeWindow, HEAD_BYTES, TAIL_BYTES } from "../summary/summary-text";
 

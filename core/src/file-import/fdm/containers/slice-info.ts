@@ -64,7 +64,7 @@ export async function readPlateElements(
   return plates;
 }
 
-export function summarisePlateElement({
+export function summarizePlateElement({
   metadata,
   filaments,
 }: PlateElement): Partial<GcodeSummary> {

@@ -12,7 +12,7 @@ import { type GcodeSummary, mergeSummaries, type SlotValues } from "../summary/g
 import { findSlicerName } from "../summary/slicer-name";
 import { parseGcodeEntry } from "./gcode-entry";
 import { readChangeCounts, readPlateNames, readProjectSettings } from "./project-settings";
-import { type PlateElement, readPlateElements, summarisePlateElement } from "./slice-info";
+import { type PlateElement, readPlateElements, summarizePlateElement } from "./slice-info";
 
 const GENERATOR_LINE_BYTES = 2 * 1024;
 
@@ -68,7 +68,7 @@ export async function readSliced3mf(
   const plates: SlicedPlate[] = [];
   let printerModel: string | null = null;
   for (const { index, element, gcodeEntry } of sources) {
-    const stated = { ...summarisePlateElement(element), colourChanges: changeCounts.get(index) };
+    const stated = { ...summarizePlateElement(element), colourChanges: changeCounts.get(index) };
     const needsGcode = projectSettings === null || !stated.printSeconds || !stated.usage?.length;
     const gcode =
       gcodeEntry && needsGcode ? await parseGcodeEntry(archive, gcodeEntry, scheduler) : null;

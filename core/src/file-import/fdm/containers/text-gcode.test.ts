@@ -7,7 +7,7 @@ import {
   encodeLines,
 } from "../../../../test/fixtures/fdm-gcode";
 import { readFirstPlate, scanSlicedFile } from "../../../../test/fixtures/fdm-import";
-import { concatBytes } from "../../../../test/fixtures/zip-builder";
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 import { readImportFile } from "../../read-import-file";
 
 const MEBIBYTE = 1024 ** 2;
@@ -70,7 +70,7 @@ it.each([
   ["a byte order mark", (text: string) => strToU8(`\uFEFF${text}`)],
   ["no final line break", (text: string) => strToU8(text.trimEnd())],
   ["indented lines", (text: string) => strToU8(text.replace(/\n(?=.)/g, "\n  "))],
-  ["invalid UTF-8", (text: string) => concatBytes([[0x3b, 0xe9, 0xff, 0x0a], strToU8(text)])],
+  ["invalid UTF-8", (text: string) => concatenateBytes([[0x3b, 0xe9, 0xff, 0x0a], strToU8(text)])],
   ["a post-processor's header", (text: string) => strToU8(`; Processed\n;TIME:1\n${text}`)],
   ["a post-processor's footer", (text: string) => strToU8(`${text}; Processed\nM117 Done\n`)],
 ])("gives the same result with %s", async (_, rewrite) => {
@@ -90,8 +90,8 @@ it("reads at most 1 MiB of a 2 GB file", async () => {
 });
 
 it("finds estimates behind very large images at both ends, within 1 MiB", async () => {
-  const head = concatBytes([buildImageLines(3 * MEBIBYTE), encodeLines([TIME_LINE])]);
-  const tail = concatBytes([encodeLines(["", GRAMS_LINE]), buildImageLines(MEBIBYTE)]);
+  const head = concatenateBytes([buildImageLines(3 * MEBIBYTE), encodeLines([TIME_LINE])]);
+  const tail = concatenateBytes([encodeLines(["", GRAMS_LINE]), buildImageLines(MEBIBYTE)]);
   const source = createPaddedSource(head, buildMoves(1), tail, 2e9);
 
   const result = await readImportFile(source);
@@ -101,7 +101,7 @@ it("finds estimates behind very large images at both ends, within 1 MiB", async 
 });
 
 it("finds estimates between a very large image and a short toolpath", async () => {
-  const bytes = concatBytes([
+  const bytes = concatenateBytes([
     buildImageLines(2 * MEBIBYTE),
     encodeLines([TIME_LINE]),
     buildMoves(10_000),
@@ -111,7 +111,7 @@ it("finds estimates between a very large image and a short toolpath", async () =
 });
 
 it("ignores a value that the end of a truncated file cuts", async () => {
-  const bytes = concatBytes([buildMoves(10_000), encodeLines([TIME_LINE, GRAMS_LINE])]);
+  const bytes = concatenateBytes([buildMoves(10_000), encodeLines([TIME_LINE, GRAMS_LINE])]);
 
   const plate = await readFirstPlate(bytes.subarray(0, -"5.25\n".length));
 

@@ -1,10 +1,10 @@
 import { buf as calculateCrc32 } from "crc-32";
 import { strToU8, Zlib } from "fflate";
 
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
+import { PNG_SIGNATURE } from "../../../bytes/signatures";
 import type { WorkScheduler } from "../../work-scheduler";
-import { concatenateBytes } from "../concatenate-bytes";
 
-const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const RGBA_COLOUR_TYPE = 6;
 const NO_FILTER = 0;

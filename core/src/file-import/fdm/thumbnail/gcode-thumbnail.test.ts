@@ -4,11 +4,12 @@ import { strToU8, unzlibSync } from "fflate";
 import { buildGx } from "../../../../test/fixtures/fdm-containers";
 import { encodeLines, formatThumbnail, QOI_BYTES } from "../../../../test/fixtures/fdm-gcode";
 import { readFirstPlate } from "../../../../test/fixtures/fdm-import";
-import { concatBytes, PNG_BYTES } from "../../../../test/fixtures/zip-builder";
+import { PNG_BYTES } from "../../../../test/fixtures/zip-builder";
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 
-const buildPng = (label: string) => concatBytes([PNG_BYTES, strToU8(label)]);
+const buildPng = (label: string) => concatenateBytes([PNG_BYTES, strToU8(label)]);
 
 async function readThumbnail(...lines: string[]) {
   return (await readFirstPlate(encodeLines([";TIME:60", ...lines]))).thumbnail;
@@ -28,7 +29,7 @@ function decodePng(bytes: Uint8Array) {
     if (view.getUint32(offset + 4) === 0x49444154) dataParts.push(bytes.subarray(offset + 8, end));
   }
   const size = [view.getUint32(16), view.getUint32(20)];
-  return { size, rows: [...unzlibSync(concatBytes(dataParts))] };
+  return { size, rows: [...unzlibSync(concatenateBytes(dataParts))] };
 }
 
 it("selects the smallest image that is sharp", async () => {

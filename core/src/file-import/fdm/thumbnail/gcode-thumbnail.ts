@@ -1,8 +1,8 @@
 import { strToU8 } from "fflate";
 
+import { concatenateBytes } from "../../../bytes/concatenate-bytes";
 import type { Thumbnail } from "../../import-result";
 import type { WorkScheduler } from "../../work-scheduler";
-import { concatenateBytes } from "../concatenate-bytes";
 import { selectThumbnail, type ThumbnailCandidate } from "./select-thumbnail";
 
 const BLOCK_DELIMITER_PATTERN =

@@ -1,4 +1,4 @@
-export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+export function concatenateBytes(parts: readonly ArrayLike<number>[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let offset = 0;
   for (const part of parts) {
