@@ -8,11 +8,11 @@ import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useAsyncResult } from "@/hooks/use-async-result";
 import { useServices } from "@/services/services-context";
 
 import { DocumentButtons, type RenderedPdf } from "./document-buttons";
 import { PageSkeleton } from "./page-skeleton";
-import { useAsyncResult } from "./use-async-result";
 
 interface DocumentScreenProps {
   title: string;

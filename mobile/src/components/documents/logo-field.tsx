@@ -13,11 +13,11 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Row, Stack } from "@/components/ui/stack";
 import { useAction } from "@/hooks/use-action";
+import { type Logo, useLogo } from "@/hooks/use-logo";
 import { useServices } from "@/services/services-context";
 import { useTheme } from "@/theme/theme";
 
 import { pickLogo } from "./pick-logo";
-import { type Logo, useLogo } from "./use-logo";
 
 /** A logo is shown on white in both themes, as it will be on paper. */
 function LogoPreview({ logo }: { logo: Logo }): ReactElement {

@@ -3,6 +3,8 @@ import { RECORD_TOO_LARGE } from "@layerworth/core/sync/push-changes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
+import { getRecordName } from "@/components/records/get-record-name";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -10,9 +12,6 @@ import { Row, Stack } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { FORM_BY_COLLECTION } from "@/components/workshop/use-record-editor";
 import { useRootNavigation } from "@/navigation/routes";
-
-import { ICON_BY_COLLECTION } from "./collection-icons";
-import { getRecordName } from "./get-record-name";
 
 export function RejectedRecordCard({ rejection }: { rejection: RejectedRecord }): ReactElement {
   const { t } = useTranslation();

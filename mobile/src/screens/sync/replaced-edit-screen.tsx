@@ -10,7 +10,7 @@ import { StyleSheet } from "react-native";
 import { toast } from "sonner-native";
 
 import { Screen } from "@/components/layout/screen";
-import { getRecordName } from "@/components/sync/get-record-name";
+import { getRecordName } from "@/components/records/get-record-name";
 import { VersionComparison } from "@/components/sync/replaced-edits/version-comparison";
 import { Button } from "@/components/ui/button";
 import { useConfirm } from "@/components/ui/confirm-dialog";

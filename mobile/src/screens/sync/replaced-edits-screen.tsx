@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { CardList } from "@/components/layout/card-list";
 import { Screen } from "@/components/layout/screen";
+import { useDescriptionContext } from "@/components/records/differences/use-description-context";
 import { ReplacedEditCard } from "@/components/sync/replaced-edits/replaced-edit-card";
-import { useDescriptionContext } from "@/components/sync/replaced-edits/use-description-context";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";

@@ -2,9 +2,9 @@ import type { RestoreItem } from "@layerworth/core/backup/plan-restore";
 import type { ReplacedEdit } from "@layerworth/core/sync/conflicts/replaced-edits";
 import type { ReactElement } from "react";
 
-import type { DescriptionContext } from "@/components/sync/replaced-edits/field-description";
-import { FieldValueView } from "@/components/sync/replaced-edits/field-value-view";
-import { listDifferences } from "@/components/sync/replaced-edits/list-differences";
+import type { DescriptionContext } from "@/components/records/differences/field-description";
+import { FieldValueView } from "@/components/records/differences/field-value-view";
+import { listDifferences } from "@/components/records/differences/list-differences";
 import { Divider } from "@/components/ui/divider";
 import { Row, Stack } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";

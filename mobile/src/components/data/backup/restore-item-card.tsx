@@ -7,9 +7,9 @@ import type { Tone } from "@layerworth/core/theme/tokens";
 import type { ReactElement } from "react";
 
 import { Choice } from "@/components/form/choice";
-import { ICON_BY_COLLECTION } from "@/components/sync/collection-icons";
-import { getRecordName } from "@/components/sync/get-record-name";
-import type { DescriptionContext } from "@/components/sync/replaced-edits/field-description";
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
+import type { DescriptionContext } from "@/components/records/differences/field-description";
+import { getRecordName } from "@/components/records/get-record-name";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";

@@ -9,16 +9,16 @@ import { toast } from "sonner-native";
 
 import { CardList } from "@/components/layout/card-list";
 import { Screen } from "@/components/layout/screen";
-import { useDescriptionContext } from "@/components/sync/replaced-edits/use-description-context";
+import { useDescriptionContext } from "@/components/records/differences/use-description-context";
 import { Button } from "@/components/ui/button";
 import { SectionLabel } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useAction } from "@/hooks/use-action";
-import { useFormatter } from "@/i18n/locale-provider";
 import { playHaptic } from "@/services/haptics";
 import { useServices } from "@/services/services-context";
 import { useStores } from "@/store/stores-context";
 
+import { useCountValues } from "../use-count-values";
 import { RestoreItemCard } from "./restore-item-card";
 import { RestoreSummary } from "./restore-summary";
 import { useRestorePlan } from "./use-restore-plan";
@@ -33,7 +33,7 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ fileName, backup, onClose }: RestorePreviewProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const { logoStore, getCurrentTime } = useServices();
   const { recordStore } = useStores();
   const context = useDescriptionContext();
@@ -43,7 +43,7 @@ export function RestorePreview({ fileName, backup, onClose }: RestorePreviewProp
   const changes = [...plan.updates, ...plan.additions];
   const chosenCount = plan.conflicts.filter(({ key }) => chosenKeys.has(key)).length;
   const count = changes.length + chosenCount + Number(plan.isLogoMissing);
-  const countValues = { count, number: formatter.formatNumber(count) };
+  const countValues = getCountValues(count);
 
   const restore = useAction(async () => {
     try {

@@ -13,6 +13,7 @@ import { useFormatter } from "@/i18n/locale-provider";
 
 import { CountStrip } from "../count-strip";
 import { TopicCard } from "../topic-card";
+import { useCountValues } from "../use-count-values";
 import type { RestorePlan } from "./use-restore-plan";
 
 interface RestoreSummaryProps {
@@ -30,6 +31,7 @@ export function RestoreSummary({
 }: RestoreSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const { additions, updates, conflicts, unchangedCount, excessCount } = plan;
 
   return (
@@ -51,10 +53,7 @@ export function RestoreSummary({
         <Notice
           tone="warning"
           icon={Lock}
-          message={t("data.restore.excess", {
-            count: excessCount,
-            number: formatter.formatNumber(excessCount),
-          })}
+          message={t("data.restore.excess", getCountValues(excessCount))}
         />
       )}
       {conflicts.length > 0 && (

@@ -3,8 +3,8 @@ import { listQuarantinedValues } from "@layerworth/core/storage/quarantine";
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAsyncResult } from "@/components/documents/use-async-result";
 import { Notice } from "@/components/ui/notice";
+import { useAsyncResult } from "@/hooks/use-async-result";
 import { useServices } from "@/services/services-context";
 
 import { useFileShare } from "../use-file-share";

@@ -8,7 +8,7 @@ import {
 import { getProfile } from "@layerworth/core/workshop/business-profile";
 import { useCallback, useMemo } from "react";
 
-import { useAsyncResult } from "@/components/documents/use-async-result";
+import { useAsyncResult } from "@/hooks/use-async-result";
 import { useIsPro } from "@/hooks/use-plan";
 import { useServices } from "@/services/services-context";
 import { useRecordLists } from "@/store/stores-context";

@@ -5,7 +5,7 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ICON_BY_COLLECTION } from "@/components/sync/collection-icons";
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useRecordLists } from "@/store/stores-context";

@@ -10,7 +10,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Select } from "@/components/form/select";
-import { ICON_BY_COLLECTION } from "@/components/sync/collection-icons";
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
 import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
 import { Stack } from "@/components/ui/stack";

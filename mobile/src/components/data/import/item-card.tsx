@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LockedBadge } from "@/components/billing/locked-notice";
-import { ICON_BY_COLLECTION } from "@/components/sync/collection-icons";
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Swatch } from "@/components/ui/swatch";

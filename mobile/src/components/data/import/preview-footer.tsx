@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import type { Action } from "@/hooks/use-action";
-import { useFormatter } from "@/i18n/locale-provider";
 
+import { useCountValues } from "../use-count-values";
 import type { ImportScope } from "./use-import-action";
 
 interface PreviewFooterProps {
@@ -21,14 +21,10 @@ export function PreviewFooter({
   importAction,
 }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const { run, isRunning } = importAction;
   const freeCount = counts.create + counts.update;
   const totalCount = freeCount + counts.locked;
-  const describeCount = (count: number): { count: number; number: string } => ({
-    count,
-    number: formatter.formatNumber(count),
-  });
 
   if (hasOpenQuestion || totalCount === 0) {
     const label = t(hasOpenQuestion ? "data.import.answerFirst" : "data.import.nothingToImport");
@@ -38,14 +34,14 @@ export function PreviewFooter({
     <>
       <Button
         icon={counts.locked > 0 ? Lock : undefined}
-        label={t("data.import.importAll", describeCount(totalCount))}
+        label={t("data.import.importAll", getCountValues(totalCount))}
         isLoading={isRunning}
         onPress={() => run("allRows")}
       />
       {counts.locked > 0 && freeCount > 0 && (
         <Button
           variant="secondary"
-          label={t("data.import.importFree", describeCount(freeCount))}
+          label={t("data.import.importFree", getCountValues(freeCount))}
           isDisabled={isRunning}
           onPress={() => run("freeRows")}
         />

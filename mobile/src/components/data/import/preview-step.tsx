@@ -20,10 +20,10 @@ import { Notice } from "@/components/ui/notice";
 import { Segments } from "@/components/ui/segments";
 import { Stack } from "@/components/ui/stack";
 import { useIsPro } from "@/hooks/use-plan";
-import { useFormatter } from "@/i18n/locale-provider";
 import { useProfile, useRecordLists } from "@/store/stores-context";
 
 import { CountStrip } from "../count-strip";
+import { useCountValues } from "../use-count-values";
 import { PreviewFooter } from "./preview-footer";
 import { QuestionCard } from "./question-card";
 import { RowList } from "./row-list";
@@ -47,10 +47,10 @@ function PlanNotices({
   lockedCount: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const { currency } = useProfile();
   const marks = listForeignMarks(plan.currencyMarks, currency).join(", ");
-  const lockedValues = { count: lockedCount, number: formatter.formatNumber(lockedCount) };
+  const lockedValues = getCountValues(lockedCount);
   return (
     <>
       {marks !== "" && (

@@ -14,9 +14,9 @@ import { useTranslation } from "react-i18next";
 import { Choice } from "@/components/form/choice";
 import { FieldRow } from "@/components/form/field";
 import { Select } from "@/components/form/select";
-import { useFormatter } from "@/i18n/locale-provider";
 
 import { TopicCard } from "../topic-card";
+import { useCountValues } from "../use-count-values";
 
 const NO_HEADER = "none";
 const MAX_DESCRIPTION_LENGTH = 60;
@@ -31,7 +31,7 @@ export interface SourceCardProps {
 
 export function SourceCard({ fileName, sheets, setup, onChange }: SourceCardProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const { sheet, table, target, headerRowIndex } = setup;
   const rowCount = table.rows.length;
   const headerRowIndexes = [setup, ...table.otherTables].flatMap(
@@ -47,10 +47,7 @@ export function SourceCard({ fileName, sheets, setup, onChange }: SourceCardProp
     <TopicCard
       icon={FileSpreadsheet}
       title={fileName}
-      description={t("data.import.rowCount", {
-        count: rowCount,
-        number: formatter.formatNumber(rowCount),
-      })}
+      description={t("data.import.rowCount", getCountValues(rowCount))}
     >
       <FieldRow>
         {sheets.length > 1 && (

@@ -11,10 +11,10 @@ import { SectionLabel } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row, Stack } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { useFormatter } from "@/i18n/locale-provider";
 import { useRootNavigation } from "@/navigation/routes";
 
 import { CountStrip } from "../count-strip";
+import { useCountValues } from "../use-count-values";
 import { RowList } from "./row-list";
 
 export function SummaryStep({
@@ -25,7 +25,7 @@ export function SummaryStep({
   plan: ImportPlan;
 }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const getCountValues = useCountValues();
   const navigation = useRootNavigation();
   const counts = countImport(plan);
   const importedCount = counts.create + counts.update;
@@ -33,10 +33,6 @@ export function SummaryStep({
     () => [...plan.invalidRows, ...plan.items.filter((item) => item.isLocked)],
     [plan],
   );
-  const describeCount = (count: number): { count: number; number: string } => ({
-    count,
-    number: formatter.formatNumber(count),
-  });
 
   return (
     <Screen
@@ -53,7 +49,7 @@ export function SummaryStep({
             <Stack align="center" style={{ marginVertical: SPACING.lg }}>
               <IconTile icon={CircleCheck} tone="success" size={64} />
               <Text role="heading" variant="heading" align="center" aria-live="polite">
-                {t("data.import.imported", describeCount(importedCount))}
+                {t("data.import.imported", getCountValues(importedCount))}
               </Text>
             </Stack>
             <CountStrip
@@ -70,13 +66,13 @@ export function SummaryStep({
                   {counts.invalid > 0 && (
                     <Badge
                       tone="danger"
-                      label={t("data.import.invalidCount", describeCount(counts.invalid))}
+                      label={t("data.import.invalidCount", getCountValues(counts.invalid))}
                     />
                   )}
                   {counts.locked > 0 && (
                     <Badge
                       tone="warning"
-                      label={t("data.import.lockedCount", describeCount(counts.locked))}
+                      label={t("data.import.lockedCount", getCountValues(counts.locked))}
                     />
                   )}
                 </Row>

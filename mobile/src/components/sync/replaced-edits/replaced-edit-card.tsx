@@ -1,15 +1,15 @@
 import type { ReplacedEdit } from "@layerworth/core/sync/conflicts/replaced-edits";
 import type { ReactElement } from "react";
 
+import { ICON_BY_COLLECTION } from "@/components/records/collection-icons";
+import type { DescriptionContext } from "@/components/records/differences/field-description";
+import { listDifferences } from "@/components/records/differences/list-differences";
+import { getRecordName } from "@/components/records/get-record-name";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
 import { Text } from "@/components/ui/text";
 import { useRootNavigation } from "@/navigation/routes";
 
-import { ICON_BY_COLLECTION } from "../collection-icons";
-import { getRecordName } from "../get-record-name";
-import type { DescriptionContext } from "./field-description";
-import { listDifferences } from "./list-differences";
 import { useVersionOrigin } from "./use-version-origin";
 
 interface ReplacedEditCardProps {

@@ -4,15 +4,18 @@ import { SPACING, type Tone } from "@layerworth/core/theme/tokens";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { FieldValue } from "@/components/records/differences/field-description";
+import { FieldValueView } from "@/components/records/differences/field-value-view";
+import {
+  type Difference,
+  listDifferences,
+} from "@/components/records/differences/list-differences";
+import { useDescriptionContext } from "@/components/records/differences/use-description-context";
 import { RowGroup } from "@/components/ui/link-row";
 import { Row, Stack } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useTheme } from "@/theme/theme";
 
-import type { FieldValue } from "./field-description";
-import { FieldValueView } from "./field-value-view";
-import { type Difference, listDifferences } from "./list-differences";
-import { useDescriptionContext } from "./use-description-context";
 import { useVersionOrigin } from "./use-version-origin";
 
 function ColumnHeader(props: {

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 
-import { useLogo } from "@/components/documents/use-logo";
 import { Row } from "@/components/ui/stack";
 import { Swatch } from "@/components/ui/swatch";
 import { Text } from "@/components/ui/text";
+import { useLogo } from "@/hooks/use-logo";
 
 import type { FieldValue } from "./field-description";
 
