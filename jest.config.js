@@ -29,4 +29,9 @@ const nodeProject = {
   transformIgnorePatterns: ["/node_modules/(?!saxen/)"],
 };
 
-module.exports = { projects: [nodeProject, mobileProject], testTimeout: 120_000 };
+module.exports = {
+  projects: [nodeProject, mobileProject],
+  testTimeout: 120_000,
+  // Each screen suite leaves a copy of React Native in memory, so a worker is restarted as it grows.
+  workerIdleMemoryLimit: "2GB",
+};
