@@ -59,20 +59,19 @@ export function RecordList<C extends CatalogCollection>(props: RecordListProps<C
   const addLabel = t(`workshop.${collection}.add`);
   const importLabel = t("workshop.importSpreadsheet");
   const openImport = (): void => navigation.navigate("SpreadsheetImport", { target: collection });
-  const isLimited = !plan.isPro && collection !== "hardware";
   const isEmpty = records.length === 0;
+
+  function describeUsage(): string | undefined {
+    if (plan.isPro || collection === "hardware") return undefined;
+    const used = countLimitedRecords(plan, collection);
+    const limit = FREE_LIMITS[collection];
+    return t(used > limit ? "workshop.freeUsageOverLimit" : "workshop.freeUsage", { used, limit });
+  }
 
   return (
     <Screen
       title={t(`shared.collection.${collection}`)}
-      subtitle={
-        isLimited
-          ? t("workshop.freeUsage", {
-              used: countLimitedRecords(plan, collection),
-              limit: FREE_LIMITS[collection],
-            })
-          : undefined
-      }
+      subtitle={describeUsage()}
       isScrollable={isEmpty}
       actions={
         !isEmpty && (

@@ -4,6 +4,7 @@ import {
   buildMaterial,
   buildMaterialLine,
   buildOrder,
+  buildPrinter,
   buildProfile,
 } from "@layerworth/core/test/builders";
 import { calculateSpoolGramsLeft, calculateUsedGrams } from "@layerworth/core/workshop/stock";
@@ -217,4 +218,13 @@ describe("business rates", () => {
 
     expect(screen.getByText("Enter a number, such as 12.5.")).toBeOnTheScreen();
   });
+});
+
+it("names the free limit apart from the count when a lapsed plan has more printers", async () => {
+  await renderApp({ records: { printers: [buildPrinter(), buildPrinter(), buildPrinter()] } });
+  await openTab("Workshop");
+
+  await press(/^Printers/);
+
+  expect(screen.getByText("3 (limit 1 on the free plan)")).toBeOnTheScreen();
 });
