@@ -48,3 +48,10 @@ it("shows a typed weight, whatever was used before", () => {
 
   expect(getGramsLeft(orders, stockedGrams)).toBe(750);
 });
+
+it("reuses the sum of used grams when only an open order is added", () => {
+  const doneOrder = buildOrder({ status: "done" });
+  const usedGrams = calculateUsedGrams([doneOrder]);
+
+  expect(calculateUsedGrams([doneOrder, buildOrder()])).toBe(usedGrams);
+});

@@ -20,9 +20,24 @@ export function sumGramsByMaterial(orders: readonly Pick<Order, "jobs">[]): Gram
   return totals;
 }
 
-/** A deleted Done order still counts, because its filament is gone. Pass tombstones too. */
+let latestUsage: { doneOrders: readonly Order[]; usedGrams: GramsByMaterialId } | undefined;
+
+function areSameOrders(first: readonly Order[], second: readonly Order[]): boolean {
+  return first.length === second.length && first.every((order, index) => order === second[index]);
+}
+
+/**
+ * A deleted Done order still counts, because its filament is gone. Pass tombstones too.
+ *
+ * Each mounted screen asks after each save, so the latest sum is reused while the Done orders are
+ * the same objects. Records are immutable: a change always makes a new object.
+ */
 export function calculateUsedGrams(orders: readonly Order[]): GramsByMaterialId {
-  return sumGramsByMaterial(orders.filter((order) => order.status === "done"));
+  const doneOrders = orders.filter((order) => order.status === "done");
+  if (latestUsage === undefined || !areSameOrders(latestUsage.doneOrders, doneOrders)) {
+    latestUsage = { doneOrders, usedGrams: sumGramsByMaterial(doneOrders) };
+  }
+  return latestUsage.usedGrams;
 }
 
 export function calculateSpoolGramsLeft(material: Material, usedGrams: GramsByMaterialId): number {
