@@ -5,8 +5,8 @@ import type { NumberCell } from "./number-cell";
 /** The factor for a number that names no unit, or the reason why it has none. */
 export type UnitChoice = number | "ambiguousUnit" | "likelyYears";
 
-/** A column of stock with nothing larger holds kilograms, spools or percentages. */
-const MAX_AMBIGUOUS_STOCK = 100;
+/** A column of stock with nothing larger may hold kilograms or spools. */
+const MAX_AMBIGUOUS_STOCK = 50;
 /** No printer draws this few watts. */
 const MAX_KILOWATTS = 3;
 /** No printer wears out in this few hours. */

@@ -11,6 +11,24 @@ it.each([
   expect(values).toMatchObject([{ pricePerKg: 24 }]);
 });
 
+it("does not take a small spool's weight for the empty spool's", async () => {
+  const { values } = await previewFile(
+    "name,price,spool weight,weight\nGold,8,250,410",
+    "materials",
+  );
+
+  expect(values).toMatchObject([{ pricePerKg: 32 }]);
+});
+
+it.each(["Pack", "Units per box", "Unidades por paquete", "Qtd por pacote"])(
+  "divides a price by the pieces under %j",
+  async (header) => {
+    const { values } = await previewFile(`name,price,${header}\nMagnet,8,100`, "hardware");
+
+    expect(values).toEqual([{ name: "Magnet", unitCost: 0.08 }]);
+  },
+);
+
 it("leaves a size that is a diameter unmapped", async () => {
   const { values } = await previewFile("name,price,size\nGold,18,1.75 mm", "materials");
 

@@ -1,7 +1,7 @@
 import { findCategory, findMaterialType, findTechnology } from "../cells/keywords";
 import { findHeaderFactor, NUMBER_FIELDS } from "../cells/number-fields";
 import { parseNumberText } from "../cells/number-text";
-import { createKeyword, listKeywords, splitWords } from "../cells/words";
+import { createKeyword, listKeywords } from "../cells/words";
 import type { ColumnField } from "../fields";
 import { QUANTITY_PHRASES, SIZE_PHRASES } from "./header-phrases";
 import type { TableColumn } from "./table";
@@ -13,7 +13,8 @@ const MASS_UNITS = NUMBER_FIELDS.spoolWeight.units;
 /** A bottle's volume is mapped too, so that its row is reported and not priced as 1 kg. */
 const VOLUME_UNITS = listKeywords("ml, l");
 const VAGUE_KEYWORDS = new Set(listKeywords(`${QUANTITY_PHRASES}, ${SIZE_PHRASES}`));
-const SPOOL_WORD = /spool|spule|roll|bobina|carretel/;
+const SPOOL_WORD = /spool|spule|rol[lo]|bobina|carretel/i;
+const NET_WORD = /net|l[ií]quido|filament|ini[tc]ial/i;
 
 function isSpoolCount(text: string): boolean {
   const number = parseNumberText(text);
@@ -31,6 +32,7 @@ export function suitsValues(field: ColumnField, { header, samples }: TableColumn
   if (field === "category") return samples.some(findCategory);
   if (field === "technology") return samples.every(findTechnology);
   if (field === "spoolCount") return samples.every(isSpoolCount);
+  if (field === "packSize") return samples.length === 0 || samples.some(parseNumberText);
   const isWeight = field === "gramsLeft" || field === "spoolWeight";
   if (!isWeight || !VAGUE_KEYWORDS.has(createKeyword(header))) return true;
   return samples.some((text) => hasWeightUnit(text, field));
@@ -40,20 +42,23 @@ function hasBareMaterialType({ samples }: TableColumn): boolean {
   return samples.some((text) => !text.includes(" ") && findMaterialType(text) !== null);
 }
 
-/** Returns each sample in grams. A sample of 1,000 or 1.000 counts as 1000. */
-function listWeights({ header, samples }: TableColumn): number[] {
-  return samples.flatMap((text) => {
+/** Returns the largest sample in grams. A sample of 1,000 or 1.000 counts as 1000. */
+function findMaxWeight({ header, samples }: TableColumn): number {
+  const weights = samples.flatMap((text) => {
     const number = parseNumberText(text);
     if (number === null) return [];
     const factor = findHeaderFactor(number.affix || header, MASS_UNITS) ?? 1;
     const readings = [number.withDecimalPoint, number.withDecimalComma].filter(Number.isFinite);
     return Math.max(...readings) * factor;
   });
+  return Math.max(0, ...weights);
 }
 
-function isEmptySpoolWeight(column: TableColumn): boolean {
-  const namesSpool = splitWords(column.header).some((word) => SPOOL_WORD.test(word));
-  return namesSpool && listWeights(column).every((grams) => grams <= MAX_EMPTY_SPOOL_GRAMS);
+/** True for a light "Spool weight" beside a net weight, or beside a much larger weight. */
+function isEmptySpoolWeight(column: TableColumn, otherColumn: TableColumn): boolean {
+  const grams = findMaxWeight(column);
+  if (!SPOOL_WORD.test(column.header) || grams > MAX_EMPTY_SPOOL_GRAMS) return false;
+  return NET_WORD.test(otherColumn.header) || findMaxWeight(otherColumn) >= 2 * grams;
 }
 
 /** `candidates` all suit `field`, and are ordered by how well their headers match it. */
@@ -63,9 +68,6 @@ export function selectColumn(
 ): TableColumn | undefined {
   // Of "Material" and "Type", the material's type is in the column that says just PLA or PETG.
   if (field === "type") return candidates.find(hasBareMaterialType) ?? candidates[0];
-  // Beside "Net weight", a light "Spool weight" is that of the empty spool.
-  if (field === "spoolWeight") {
-    return candidates.find((column) => !isEmptySpoolWeight(column)) ?? candidates[0];
-  }
-  return candidates[0];
+  const [first, second] = candidates;
+  return field === "spoolWeight" && second && isEmptySpoolWeight(first!, second) ? second : first;
 }

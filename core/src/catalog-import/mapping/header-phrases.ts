@@ -1,23 +1,20 @@
 import type { ColumnField } from "../fields";
 
-const PRICE_WORDS = [
-  "price",
-  "cost",
-  "preis",
-  "kosten",
-  "precio",
-  "coste",
-  "costo",
-  "preço",
-  "custo",
-  "valor",
-];
+const PRICE_PHRASES = "price, cost, preis, kosten, precio, coste, costo, preço, custo, valor";
+const PIECE_PHRASES = `qty, quantity, pcs, pieces, units, items, stück, stk, anzahl, menge, unidades,
+  piezas, cantidad, peças, quantidade, qtd`;
+const PER_PACK_PHRASES = `per pack, per package, per box, per bag, per packung, per paquete, per caja,
+  per pacote, per caixa, per embalagem`;
 
-function combineWithPriceWords(suffixes: string): string {
+function combinePhrases(prefixes: string, suffixes: string): string {
   return suffixes
     .split(",")
-    .flatMap((suffix) => PRICE_WORDS.map((word) => `${word} ${suffix}`))
+    .flatMap((suffix) => prefixes.split(",").map((prefix) => `${prefix} ${suffix}`))
     .join(",");
+}
+
+function combineWithPriceWords(suffixes: string): string {
+  return combinePhrases(PRICE_PHRASES, suffixes);
 }
 
 /** Words that leave the meaning of a price header unchanged. */
@@ -80,7 +77,8 @@ export const HEADER_PHRASES: Record<ColumnField, string> = {
   unitCost: `unit price, stückpreis, einzelpreis, precio unitario, costo unitario, preço unitário,
     valor unitário, ${combineWithPriceWords("each, per unit, per piece, per stück, per unidad, per unidade")}`,
   packPrice: `pack price, pack cost, packungspreis,
-    ${combineWithPriceWords("per pack, per packung, per paquete, per pacote")}`,
-  packSize: "pack size, pack quantity, pack qty, qty per pack, pcs per pack, packungsgröße, vpe",
-  price: `${PRICE_WORDS.join(",")}, einkaufspreis, ek, nettopreis, bruttopreis, buy price, importe`,
+    ${combineWithPriceWords(PER_PACK_PHRASES)}`,
+  packSize: `pack size, pack quantity, pack qty, packungsgröße, vpe,
+    ${combinePhrases(PIECE_PHRASES, PER_PACK_PHRASES)}, pack`,
+  price: `${PRICE_PHRASES}, einkaufspreis, ek, nettopreis, bruttopreis, buy price, importe`,
 };

@@ -4,7 +4,7 @@ import { buildMaterial } from "@layerworth/core/test/builders";
 import { buildXlsx } from "@layerworth/core/test/spreadsheet-files";
 import { screen } from "@testing-library/react-native";
 
-import { openTab, press, selectOption } from "@test/interactions";
+import { fillField, openTab, press, pressElement, selectOption } from "@test/interactions";
 import { renderApp } from "@test/render-app";
 
 type Options = Parameters<typeof renderApp>[0];
@@ -53,6 +53,24 @@ it("shows the imported records in the list afterwards", async () => {
   await press("Done");
 
   expect(await screen.findByRole("button", { name: /Silk Gold/ })).toBeOnTheScreen();
+});
+
+it("imports a second table far down the sheet once its header row is chosen", async () => {
+  const firstRows = Array.from({ length: 25 }, (_, index) => `Spool ${index},20,500`);
+  const app = await pickInMaterials(
+    ["name,price,left", ...firstRows, "name,left,price", "Silk Gold,700,24"].join("\n"),
+  );
+
+  await press("Headers are in", "combobox");
+  await fillField("Search", "Row 27");
+  await pressElement(await screen.findByTestId("Row 27"));
+  await press("Show preview");
+  await press("Import 1 item");
+
+  expect(await screen.findByText("1 item imported")).toBeOnTheScreen();
+  expect((await app.readStoredRecords()).materials).toMatchObject([
+    { name: "Silk Gold", pricePerKg: 24, stockedGrams: 700 },
+  ]);
 });
 
 it("shows sample values, and blocks the preview until a name column is chosen", async () => {
