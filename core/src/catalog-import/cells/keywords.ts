@@ -28,7 +28,6 @@ const TRUE_KEYWORDS = new Set(
   listKeywords("true, yes, 1, x, wahr, ja, verdadero, sí, verdadeiro, sim"),
 );
 
-const TOTAL_WORD = /total|totais|sum|soma|gesamt|ergebnis/i;
 const TOTAL_LABEL =
   /^(grand ?|sub[ -]?)?(totals?|sum|(gesamt|zwischen|end)?summe|(ins)?gesamt|(gesamt|teil)?ergebnis|suma|soma|totales|totais)( (general|geral|cost|price|value))? ?[:=]?$/i;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|n\/?a|n\/d|k\. ?a\.|none|null)$/i;
@@ -67,10 +66,13 @@ export function isTrueKeyword(text: string): boolean {
 
 /** Also true for the subtotal of a group, such as "PLA Total". */
 export function isTotalLabel(text: string): boolean {
-  if (!TOTAL_WORD.test(text)) return false;
-  const words = text.split(" ");
-  const labelWords = words.filter((word) => findCategory(word) === null);
-  return TOTAL_LABEL.test(labelWords.join(" "));
+  if (TOTAL_LABEL.test(text)) return true;
+  const spaceIndex = text.indexOf(" ");
+  if (spaceIndex === -1 || spaceIndex !== text.lastIndexOf(" ")) return false;
+  const firstWord = text.slice(0, spaceIndex);
+  const secondWord = text.slice(spaceIndex + 1);
+  if (TOTAL_LABEL.test(firstWord)) return findCategory(secondWord) !== null;
+  return TOTAL_LABEL.test(secondWord) && findCategory(firstWord) !== null;
 }
 
 /** True for what people type in place of a value, such as "-" or "n/a". */

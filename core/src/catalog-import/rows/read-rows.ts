@@ -57,7 +57,7 @@ function createRowReader(
       const column = columns[index]!;
       const result = column.results[rowIndex];
       if (typeof result === "object") return result;
-      cells[column.field] ??= result;
+      if (result !== undefined) cells[column.field] = result;
     }
     const row = readCells(cells, rowNumber);
     return "code" in row ? row : checkDerivedValues(row, hasPriceColumn);

@@ -19,19 +19,18 @@ export function removeSkippedRows(
 ): { table: Table; skippedRows: SkippedRow[] } {
   const nameIndex = findColumnIndex(mapping, "name") ?? 0;
   const nameHeader = table.headers[nameIndex];
-  const rows: Row[] = [];
-  const rowNumbers: number[] = [];
   const skippedRows: SkippedRow[] = [];
 
   table.rows.forEach((row, index) => {
-    const rowNumber = table.rowNumbers[index]!;
     const name = getCellText(row[nameIndex]);
     let text = name === "" || isTotalLabel(name) ? findTotalLabel(row) : null;
     if (name !== "" && name === nameHeader && isRepeatedHeader(row, table.headers)) text = name;
-    if (text === null) {
-      rows.push(row);
-      rowNumbers.push(rowNumber);
-    } else skippedRows.push({ rowNumber, text });
+    if (text !== null) skippedRows.push({ rowNumber: table.rowNumbers[index]!, text });
   });
+  if (skippedRows.length === 0) return { table, skippedRows };
+
+  const skippedNumbers = new Set(skippedRows.map(({ rowNumber }) => rowNumber));
+  const rows = table.rows.filter((_, index) => !skippedNumbers.has(table.rowNumbers[index]!));
+  const rowNumbers = table.rowNumbers.filter((rowNumber) => !skippedNumbers.has(rowNumber));
   return { table: { ...table, rows, rowNumbers }, skippedRows };
 }

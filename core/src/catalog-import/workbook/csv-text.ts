@@ -28,8 +28,10 @@ function detectDelimiter(text: string): string {
 
 /** A fast check for the usual file, in which every quote belongs to a field without padding. */
 function hasOnlyPlainQuotes(text: string, delimiter: string): boolean {
-  const plainField = `(?:^|[${delimiter}])"[^"]*(?:""[^"]*)*"(?=[${delimiter}]|$)`;
-  return !text.replace(new RegExp(plainField, "gm"), "").includes('"');
+  const field = `"[^"]*(?:""[^"]*)*"(?=[${delimiter}]|$)`;
+  // Adjacent fields are one match, because each match costs more than its characters do.
+  const plainFields = `(?:^|[${delimiter}])${field}(?:[${delimiter}]${field}){0,32}`;
+  return !text.replace(new RegExp(plainFields, "gm"), "").includes('"');
 }
 
 /**
