@@ -1,5 +1,6 @@
 import { buildProfile, NOW } from "@layerworth/core/test/builders";
 import { buildPngLogo } from "@layerworth/core/test/logo-images";
+import { expect } from "@playwright/test";
 
 import { createDemoRecords } from "../../dev/demo-data";
 import { defineScene } from "../support/phone-screenshots";
@@ -40,6 +41,8 @@ defineScene("documents on Pro", async ({ phone, t, capture }) => {
   await phone.pickFile(t("documentsUi.logo.choose"), "logo.png", buildPngLogo(400, 400));
   await capture("business-profile", FULL_LENGTH);
   await phone.press(t("common.save"));
+  await expect(phone.page.getByText(t("documentsUi.profile.saved"))).toBeVisible();
+  await expect(phone.page.getByText(t("documentsUi.profile.saved"))).toBeHidden();
   await capture("quote");
   await phone.press(t("documentsUi.quote.language"));
   await capture("quote-language");

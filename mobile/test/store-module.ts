@@ -6,7 +6,7 @@ import type { NativeProduct, NativePurchase } from "../modules/store-billing/typ
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-export const NATIVE_PRODUCTS: NativeProduct[] = [
+const NATIVE_PRODUCTS: NativeProduct[] = [
   { productId: PRODUCT_IDS.lifetime, displayPrice: "149,00 €", price: 149, currencyCode: "EUR" },
   { productId: PRODUCT_IDS.monthly, displayPrice: "7,99 €", price: 7.99, currencyCode: "EUR" },
   { productId: PRODUCT_IDS.yearly, displayPrice: "59,99 €", price: 59.99, currencyCode: "EUR" },

@@ -10,7 +10,7 @@ import { RestorePreview } from "@/components/data/backup/restore-preview";
 import { UnreadableDataNotice } from "@/components/data/backup/unreadable-data-notice";
 import { TopicCard } from "@/components/data/topic-card";
 import { usePickedFile } from "@/components/data/use-picked-file";
-import { useStepBack } from "@/components/data/use-step-back";
+import { useStepBack } from "@/hooks/use-step-back";
 import { Screen } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";

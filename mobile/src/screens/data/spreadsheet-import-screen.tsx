@@ -17,7 +17,7 @@ import { FileStep } from "@/components/data/import/file-step";
 import { PreviewStep } from "@/components/data/import/preview-step";
 import { SummaryStep } from "@/components/data/import/summary-step";
 import { usePickedFile } from "@/components/data/use-picked-file";
-import { useStepBack } from "@/components/data/use-step-back";
+import { useStepBack } from "@/hooks/use-step-back";
 import { useFormatter } from "@/i18n/locale-provider";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -14,7 +14,7 @@ import { View } from "react-native";
 import { Header } from "@/components/layout/header";
 import { ScreenBody } from "@/components/layout/screen-body";
 import { SetupStep } from "@/components/onboarding/setup-step";
-import { useHardwareBack } from "@/components/onboarding/use-hardware-back";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { WelcomeStep } from "@/components/onboarding/welcome-step";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { Button } from "@/components/ui/button";

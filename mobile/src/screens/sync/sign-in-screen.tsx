@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { Screen } from "@/components/layout/screen";
-import { useHardwareBack } from "@/components/onboarding/use-hardware-back";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { AccountChangeCard } from "@/components/sync/account-change-card";
 import { CodeStep } from "@/components/sync/sign-in/code-step";
 import { EmailStep } from "@/components/sync/sign-in/email-step";
