@@ -15,6 +15,7 @@ export type ProblemCode =
   | "unknownTechnology"
   | "invalidColour"
   | "extraCells"
+  | "splitNumber"
   | "likelyYears"
   | "otherTable"
   | "severalMatches";

@@ -50,3 +50,38 @@ it.each([
 
   expect(values).toMatchObject([{ gramsLeft }]);
 });
+
+it.each([
+  "Price;Cost",
+  "Preis;Kosten",
+  "Preis;EK",
+  "Precio;Coste",
+  "Precio;Costo",
+  "Preço;Custo",
+  "Price;Cost incl. VAT",
+  "Price per kg;Cost per kg",
+  "Price;Unit cost",
+  "Price;Purchase price",
+])("reads a material's price from the cost column of %j", async (headers) => {
+  const { values } = await previewFile(`name;${headers}\nGold;35;20`, "materials");
+
+  expect(values).toMatchObject([{ pricePerKg: 20 }]);
+});
+
+it("prefers a unit cost to a unit price", async () => {
+  const { values } = await previewFile("name;Unit price;Custo unitário\nMagnet;3;1", "hardware");
+
+  expect(values).toMatchObject([{ unitCost: 1 }]);
+});
+
+it("prefers a unit price to a cost, which in a parts list is the line's total", async () => {
+  const { values } = await previewFile("name;qty;unit price;cost\nMagnet;4;2;8", "hardware");
+
+  expect(values).toMatchObject([{ unitCost: 2 }]);
+});
+
+it("reads the price when the cost column is empty", async () => {
+  const { values } = await previewFile("name;cost;price\nGold;;20", "materials");
+
+  expect(values).toMatchObject([{ pricePerKg: 20 }]);
+});

@@ -1,5 +1,5 @@
 import { findCategory, findMaterialType, findTechnology } from "../cells/keywords";
-import { findHeaderFactor, NUMBER_FIELDS } from "../cells/number-fields";
+import { findHeaderFactor, isMoneyField, NUMBER_FIELDS } from "../cells/number-fields";
 import { parseNumberText } from "../cells/number-text";
 import { createKeyword, listKeywords } from "../cells/words";
 import type { ColumnField } from "../fields";
@@ -15,6 +15,7 @@ const VOLUME_UNITS = listKeywords("ml, l");
 const VAGUE_KEYWORDS = new Set(listKeywords(`${QUANTITY_PHRASES}, ${SIZE_PHRASES}`));
 const SPOOL_WORD = /spool|spule|rol[lo]|bobina|carretel/i;
 const NET_WORD = /net|l[ií]quido|filament|ini[tc]ial/i;
+const COST_WORD = /[ck]ost|custo|purchase|buy|paid|kauf|anschaffung|\bek\b|compra/i;
 
 function isSpoolCount(text: string): boolean {
   const number = parseNumberText(text);
@@ -61,6 +62,11 @@ function isEmptySpoolWeight(column: TableColumn, otherColumn: TableColumn): bool
   return NET_WORD.test(otherColumn.header) || findMaxWeight(otherColumn) >= 2 * grams;
 }
 
+/** True for what the shop pays. A "Price" beside such a column is what the shop charges. */
+export function isCostColumn({ header, samples }: TableColumn): boolean {
+  return samples.length > 0 && COST_WORD.test(header);
+}
+
 /** `candidates` all suit `field`, and are ordered by how well their headers match it. */
 export function selectColumn(
   field: ColumnField,
@@ -68,6 +74,7 @@ export function selectColumn(
 ): TableColumn | undefined {
   // Of "Material" and "Type", the material's type is in the column that says just PLA or PETG.
   if (field === "type") return candidates.find(hasBareMaterialType) ?? candidates[0];
+  if (isMoneyField(field)) return candidates.find(isCostColumn) ?? candidates[0];
   const [first, second] = candidates;
   return field === "spoolWeight" && second && isEmptySpoolWeight(first!, second) ? second : first;
 }

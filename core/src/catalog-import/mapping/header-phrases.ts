@@ -22,6 +22,12 @@ export const PRICE_QUALIFIERS = `net, gross, incl, excl, inc, ex, including, exc
   vat, tax, paid, average, avg, approx, current, list, filament, material, printer, item, part, netto,
   brutto, inkl, exkl, zzgl, mit, ohne, mwst, ust, neto, bruto, con, sin, iva, com, sem, impostos`;
 
+/** Columns that hold words, so that a bare number in one is suspect. */
+export const FREE_TEXT_PHRASES = `note, notes, comment, comments, remarks, description, supplier, shop,
+  vendor, brand, type, material, notiz, notizen, bemerkung, bemerkungen, kommentar, beschreibung,
+  lieferant, hersteller, marke, typ, nota, notas, comentario, comentarios, observaciones, descripción,
+  proveedor, marca, tipo, obs, observação, observações, descrição, fornecedor`;
+
 /** These name a weight only with a unit, in the header or in the cells. */
 export const QUANTITY_PHRASES = "quantity, qty, anzahl, menge, cantidad, quantidade, qtd, saldo";
 export const SIZE_PHRASES = "size, größe, groesse, tamaño, tamanho, contenido, conteúdo";
@@ -75,7 +81,7 @@ export const HEADER_PHRASES: Record<ColumnField, string> = {
   listWeight: "filament list weight",
   archived: "archive",
   unitCost: `unit price, stückpreis, einzelpreis, precio unitario, costo unitario, preço unitário,
-    valor unitário, ${combineWithPriceWords("each, per unit, per piece, per stück, per unidad, per unidade")}`,
+    coste unitario, custo unitário, stückkosten, valor unitário, ${combineWithPriceWords("each, per unit, per piece, per stück, per unidad, per unidade")}`,
   packPrice: `pack price, pack cost, packungspreis,
     ${combineWithPriceWords(PER_PACK_PHRASES)}`,
   packSize: `pack size, pack quantity, pack qty, packungsgröße, vpe,

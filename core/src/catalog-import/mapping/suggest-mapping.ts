@@ -11,7 +11,7 @@ import {
   type Mapping,
   updateColumn,
 } from "./column-mapping";
-import { selectColumn, suitsValues } from "./column-values";
+import { isCostColumn, selectColumn, suitsValues } from "./column-values";
 import { FIELDS_BY_PRIORITY, matchHeader } from "./match-header";
 import { selectCandidate } from "./select-candidate";
 import { suggestSpoolmanMapping } from "./spoolman";
@@ -50,14 +50,17 @@ function selectPriceField(mapping: Mapping, target: ImportTarget): ColumnField {
 }
 
 /** Decides what a column that says only "Price" holds. "Unit cost" of a printer counts as one. */
-function resolvePrice(mapping: Mapping, target: ImportTarget): Mapping {
+function resolvePrice(mapping: Mapping, table: Table, target: ImportTarget): Mapping {
   const targetFields = listTargetFields(target);
   const generalPrices = (["price", "purchasePrice", "unitCost"] as const).filter(
     (field) => hasField(mapping, field) && (target === "mixed" || !targetFields.includes(field)),
   );
   const targetMapping = mapping.filter(({ field }) => targetFields.includes(field));
-  if (generalPrices[0] === undefined) return targetMapping;
-  const columnIndex = findColumnIndex(mapping, generalPrices[0])!;
+  const priceColumns = generalPrices.flatMap((field) =>
+    table.columns.filter(({ index }) => index === findColumnIndex(mapping, field)),
+  );
+  const columnIndex = (priceColumns.find(isCostColumn) ?? priceColumns[0])?.index;
+  if (columnIndex === undefined) return targetMapping;
   if (target === "mixed") {
     const isOnlyPrice = generalPrices.length === 1 && !hasField(mapping, "pricePerKg");
     return isOnlyPrice ? assignField(mapping, columnIndex, "price") : mapping;
@@ -97,7 +100,7 @@ export function suggestMapping(table: Table, target: ImportTarget): Mapping {
   const fields = [...listTargetFields(target), "price", "purchasePrice", "unitCost"] as const;
   const candidates = splitAdjacentTables(table.columns).map((columns) => {
     const mapping = resolveWeightInName(resolveName(matchColumns(columns, fields)), table, target);
-    return { title: "", columns, mapping: resolvePrice(mapping, target) };
+    return { title: "", columns, mapping: resolvePrice(mapping, table, target) };
   });
   return resolveBrand(selectCandidate(candidates, target).mapping, table);
 }

@@ -1,10 +1,7 @@
 import { MAX_NAME_LENGTH } from "../../records/field-schemas";
 import { checkNumber } from "../cells/number-column";
-import { resemblesNumber } from "../cells/number-text";
 import type { RowProblem } from "../cells/row-problem";
 import { PRICE_FIELDS } from "../fields";
-import type { Table } from "../mapping/table";
-import { getCellText, type Row } from "../workbook/sheet";
 import type { ValidRow } from "./catalog-row";
 
 /** Checks the values that were derived from several cells, and rounds a calculated price. */
@@ -22,19 +19,4 @@ export function checkDerivedValues(row: ValidRow, hasPriceColumn: boolean): Vali
   return typeof result === "number"
     ? { ...row, values: { ...row.values, [field]: result } }
     : result;
-}
-
-/**
- * Returns a check for a CSV row with digits right of the last header. An unquoted "19,99" in a file
- * with commas between fields shifts the cells like that, and would otherwise be read as 19.
- */
-export function createWidthCheck(table: Table): (row: Row) => RowProblem | null {
-  const lastHeader = table.columns.filter(({ header }) => header !== "").at(-1);
-  if (table.delimiter !== "," || lastHeader === undefined) return () => null;
-  return (row) => {
-    const text = getCellText(row[lastHeader.index + 1]);
-    return text !== "" && resemblesNumber(text)
-      ? { code: "extraCells", field: "name", text }
-      : null;
-  };
 }

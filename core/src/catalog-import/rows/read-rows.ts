@@ -12,12 +12,13 @@ import type { OtherTable, Table } from "../mapping/table";
 import { memoizeByText } from "../memoize";
 import { getCellText, listCellTexts } from "../workbook/sheet";
 import type { InvalidRow, RowCells, SkippedRow, ValidRow } from "./catalog-row";
-import { checkDerivedValues, createWidthCheck } from "./check-row";
+import { checkDerivedValues } from "./check-row";
 import { readHardwareRow } from "./hardware-row";
 import { createMaterialReader } from "./material-row";
 import { readPrinterRow } from "./printer-row";
 import { type FieldColumn, readColumns } from "./read-columns";
 import { removeSkippedRows } from "./skipped-rows";
+import { findSplitNumbers } from "./split-numbers";
 
 export interface CatalogRows {
   validRows: ValidRow[];
@@ -103,14 +104,14 @@ export function readRows(fullTable: Table, target: ImportTarget, mapping: Mappin
   const { table, skippedRows } = removeSkippedRows(fullTable, mapping);
   const { columns, questions, currencyMarks } = readColumns(table, mapping);
   const readRow = createTargetReader(target, columns, mapping);
-  const checkWidth = createWidthCheck(table);
+  const splitNumbers = findSplitNumbers(table, mapping);
   const nameIndex = findColumnIndex(mapping, "name") ?? 0;
   const validRows: ValidRow[] = [];
   const invalidRows = table.otherTables.flatMap(listOtherRows);
 
   table.rows.forEach((row, rowIndex) => {
     const rowNumber = table.rowNumbers[rowIndex]!;
-    const result = checkWidth(row) ?? readRow(rowIndex, rowNumber);
+    const result = splitNumbers.get(row) ?? readRow(rowIndex, rowNumber);
     if ("code" in result) {
       invalidRows.push({ rowNumber, name: getCellText(row[nameIndex]), problem: result });
     } else validRows.push(result);
