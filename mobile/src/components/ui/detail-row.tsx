@@ -49,5 +49,5 @@ export function DetailRow(props: DetailRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1 },
+  value: { flexGrow: 1, maxWidth: "100%" },
 });
