@@ -68,7 +68,7 @@ export function isTrueKeyword(text: string): boolean {
 export function isTotalLabel(text: string): boolean {
   if (TOTAL_LABEL.test(text)) return true;
   const spaceIndex = text.indexOf(" ");
-  if (spaceIndex === -1 || spaceIndex !== text.lastIndexOf(" ")) return false;
+  if (spaceIndex === -1 || text.includes(" ", spaceIndex + 1)) return false;
   const firstWord = text.slice(0, spaceIndex);
   const secondWord = text.slice(spaceIndex + 1);
   if (TOTAL_LABEL.test(firstWord)) return findCategory(secondWord) !== null;

@@ -12,6 +12,8 @@ import type { CellResult, ProblemCode, RowProblem } from "./row-problem";
 
 export interface NumberColumn {
   results: CellResult<number>[];
+  /** The distinct filled cells. */
+  cells: readonly NumberCell[];
   questions: ColumnQuestion[];
   currencyMarks: Set<string>;
 }
@@ -89,6 +91,7 @@ export function readNumberColumn(
 
   return {
     results: expandResults(distinctCells, results),
+    cells,
     questions: context.questions.map((question) => ({
       ...question,
       columnIndex,

@@ -8,7 +8,8 @@ export interface NumberText {
   affix: string;
 }
 
-const PLAIN_NUMBER = /^\d+(?:\.\d\d?)?$/;
+/** The usual cell, such as "19.99", "19,99 €" or "750 g": no sign, grouping or exponent. */
+const PLAIN_NUMBER = /^([$€£]?)(\d+)(?:([.,])(\d\d?))?( ?[$€£A-Za-z]*)$/;
 /** "19,-" is how German prices say 19,00. */
 const DASH_FOR_DECIMALS = /(\d)[.,][-–]+/;
 const NUMBER_PARTS = /^(\D*?)((?:\d|(?<![A-Za-z])[.,]\d)(?:[\d.,]|[ '’](?=\d))*)(e[+-]?\d+)?(.*)$/i;
@@ -35,16 +36,20 @@ function parseUnsignedText(text: string, isBracketed: boolean): NumberText | nul
   return { withDecimalPoint, withDecimalComma, affix };
 }
 
+function convertPlainNumber(match: RegExpExecArray): NumberText {
+  const { 1: prefix, 2: integer, 3: separator, 4: fraction = "0", 5: suffix } = match;
+  const value = Number(`${integer}.${fraction}`);
+  return {
+    withDecimalPoint: separator === "," ? NaN : value,
+    withDecimalComma: separator === "." ? NaN : value,
+    affix: `${prefix} ${suffix}`.trim(),
+  };
+}
+
 /** Returns null when `text` holds no number in either convention. */
 export function parseNumberText(text: string): NumberText | null {
-  if (PLAIN_NUMBER.test(text)) {
-    const value = Number(text);
-    return {
-      withDecimalPoint: value,
-      withDecimalComma: text.includes(".") ? NaN : value,
-      affix: "",
-    };
-  }
+  const plainMatch = PLAIN_NUMBER.exec(text);
+  if (plainMatch !== null) return convertPlainNumber(plainMatch);
   const plainText = normalizeCompatibility(text);
   const unbracketedText = plainText.endsWith(")")
     ? plainText.replace(BRACKETED, "$1$2")

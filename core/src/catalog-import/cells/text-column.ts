@@ -7,7 +7,8 @@ import { expandResults, listDistinctCells } from "./distinct-cells";
 import { isEmptyPlaceholder } from "./keywords";
 import type { CellResult } from "./row-problem";
 
-const PLAIN_TEXT = /^\w[ -~]*$/;
+/** ASCII and precomposed Latin letters, which need no normalisation. */
+const PLAIN_TEXT = /^[\wÀ-ž][ -~À-ž]*$/;
 /** Shops write ="007" so that Excel keeps the leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const LINE_BREAKS_AND_FIXED_SPACES = /[\t\n\r\u00a0\u202f]+/g;

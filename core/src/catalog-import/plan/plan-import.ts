@@ -78,17 +78,17 @@ export function planImport(rows: CatalogRows, workshop: Workshop): ImportPlan {
   const items: ImportItem[] = [];
   const invalidRows: InvalidRow[] = [...rows.invalidRows];
   for (const collection of CATALOG_COLLECTIONS) {
-    for (const match of matchCollection(rows, collection, workshop)) {
+    matchCollection(rows, collection, workshop).forEach((match) => {
       const problem = findMatchProblem(match);
       if (problem === null) {
         items.push(createItem(match));
-        continue;
+        return;
       }
       const { rowNumber: firstRowNumber, mergedRowNumbers = [], values } = match.row;
       for (const rowNumber of [firstRowNumber, ...mergedRowNumbers]) {
         invalidRows.push({ rowNumber, name: values.name, problem });
       }
-    }
+    });
   }
   items.sort((first, second) => first.row.rowNumber - second.row.rowNumber);
   invalidRows.sort((first, second) => first.rowNumber - second.rowNumber);

@@ -4,7 +4,7 @@ import type { RowProblem } from "../cells/row-problem";
 import { PRICE_FIELDS } from "../fields";
 import type { ValidRow } from "./catalog-row";
 
-/** Checks the values that were derived from several cells, and rounds a calculated price. */
+/** Checks the values that were derived from several cells, and rounds a calculated price in place. */
 export function checkDerivedValues(row: ValidRow, hasPriceColumn: boolean): ValidRow | RowProblem {
   const { name } = row.values;
   if (name === "") return { code: "missing", field: "name", text: "" };
@@ -15,8 +15,8 @@ export function checkDerivedValues(row: ValidRow, hasPriceColumn: boolean): Vali
   const price = row.values[field];
   if (price === undefined) return hasPriceColumn ? { code: "missing", field, text: "" } : row;
   if (row.packPrice === null) return row;
-  const result = checkNumber(price, field, String(price));
-  return typeof result === "number"
-    ? { ...row, values: { ...row.values, [field]: result } }
-    : result;
+  const result = checkNumber(price, field, "");
+  if (typeof result !== "number") return { ...result, text: String(price) };
+  row.values[field] = result;
+  return row;
 }

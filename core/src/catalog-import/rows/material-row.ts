@@ -35,7 +35,7 @@ function calculateGramsLeft(cells: RowCells): number | undefined {
 /** A name without a weight is that of a standard spool. */
 function addWeightFromName(cells: RowCells): RowCells {
   const listWeight = findWeightInName(cells.name ?? "") ?? DEFAULT_MATERIAL_FIELDS.stockedGrams;
-  return { listWeight, ...cells };
+  return { ...cells, listWeight: cells.listWeight ?? listWeight };
 }
 
 /** Returns a reader of material rows. It caches the few types and colours that a sheet repeats. */

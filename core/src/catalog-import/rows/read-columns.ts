@@ -22,10 +22,12 @@ export interface ReadColumns {
   currencyMarks: string[];
 }
 
+const KILOGRAM = /kg/i;
+
 /** A cell that says "20 €/kg" is a price per kg, even in a column of prices per spool. */
 function extractPricesPerKg(table: Table, { columnIndex, results }: FieldColumn): FieldColumn {
   const isPerKg = (rowIndex: number): boolean =>
-    /kg/i.test(getCellText(table.rows[rowIndex]![columnIndex]));
+    KILOGRAM.test(getCellText(table.rows[rowIndex]![columnIndex]));
   return {
     field: "pricePerKg",
     columnIndex,
@@ -48,8 +50,10 @@ export function readColumns(table: Table, mapping: Mapping): ReadColumns {
     const numberColumn = readNumberColumn(table, field, columnMapping);
     const column = { field, columnIndex, results: numberColumn.results };
     columns.push(column);
-    if (field === "price" || field === "spoolPrice")
+    const canBePerKg = field === "price" || field === "spoolPrice";
+    if (canBePerKg && numberColumn.cells.some(({ text }) => KILOGRAM.test(text))) {
       columns.push(extractPricesPerKg(table, column));
+    }
     questions.push(...numberColumn.questions);
     for (const mark of numberColumn.currencyMarks) currencyMarks.add(mark);
   }

@@ -51,9 +51,11 @@ function createRowReader(
   const fields = ["category", "price", ...listTargetFields(collection)];
   const columns = allColumns.filter(({ field }) => fields.includes(field));
   const hasPriceColumn = columns.some(({ field }) => PRICE_SOURCES.includes(field));
+  // Copying an object that has every property is faster than adding the properties one by one.
+  const emptyCells = Object.fromEntries(columns.map(({ field }) => [field, undefined]));
 
   return (rowIndex, rowNumber) => {
-    const cells: Record<string, string | number | undefined> = {};
+    const cells: Record<string, string | number | undefined> = { ...emptyCells };
     for (let index = 0; index < columns.length; index += 1) {
       const column = columns[index]!;
       const result = column.results[rowIndex];
