@@ -23,11 +23,11 @@ function createSlotExtrusion({ summary, settings }: ScanPlan, slot: number): Slo
 /** Sums a toolpath's extrusion by slot and purpose, and counts its filament changes. */
 export class ExtrusionTally {
   readonly slots: SlotExtrusion[];
-  activeExtrusion: SlotExtrusion;
   hasReachedFirstLayer = false;
   changeCount = 0;
 
   private activeSlot: number;
+  private activeExtrusion: SlotExtrusion;
   private readonly changeCountsByPair = new Map<number, number>();
   private readonly loadedSlotsByNozzle = new Map<number, number>();
   private residue: { extrusion: SlotExtrusion; volumeMm3: number } | null = null;
@@ -47,6 +47,12 @@ export class ExtrusionTally {
     if (this.hasReachedFirstLayer) this.recordChange(slot);
     this.activeSlot = slot;
     this.activeExtrusion = extrusion;
+  }
+
+  addPrinted(amount: number, isInTower: boolean): void {
+    if (isInTower) this.activeExtrusion.tower += amount;
+    else if (this.hasReachedFirstLayer) this.activeExtrusion.object += amount;
+    else this.activeExtrusion.start += amount;
   }
 
   /** The first part of a flush is the previous filament, which still fills the nozzle. */

@@ -7,7 +7,6 @@ export const CHARACTER = {
   point: 0x2e,
   zero: 0x30,
   three: 0x33,
-  nine: 0x39,
   semicolon: 0x3b,
   E: 0x45,
   G: 0x47,
@@ -17,8 +16,10 @@ export const CHARACTER = {
   Y: 0x59,
 } as const;
 
-const { minus: MINUS, point: POINT, zero: ZERO, nine: NINE } = CHARACTER;
-const MAX_NUMBER_LENGTH = 16;
+const { minus: MINUS, point: POINT, zero: ZERO } = CHARACTER;
+const POINT_XOR_ZERO = POINT ^ ZERO;
+/** Keeps every number and every sum of them finite. */
+const MAX_NUMBER_LENGTH = 64;
 
 export function encodeAscii(text: string): Uint8Array {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
@@ -31,38 +32,29 @@ export function hasPrefixAt(bytes: Uint8Array, index: number, prefix: Uint8Array
   return true;
 }
 
-/** Reads "12", "-.8" or "0.0123" at `start`. Returns NaN when no digit is there. */
+/** Reads "12", "-.8" or "0.0123" at `start`. Returns NaN when no digit is there, or too many. */
 export function parseNumberAt(bytes: Uint8Array, start: number): number {
   const isNegative = bytes[start] === MINUS;
-  const end = start + MAX_NUMBER_LENGTH;
-  let digits = NaN;
-  let divisor = 0;
-  for (let index = isNegative ? start + 1 : start; index < end; index += 1) {
-    const byte = bytes[index]!;
-    if (byte >= ZERO && byte <= NINE) {
-      digits = (digits || 0) * 10 + byte - ZERO;
+  const digitsStart = isNegative ? start + 1 : start;
+  let index = digitsStart;
+  let digits = 0;
+  let digit: number;
+  // XOR with "0" maps the digits to 0 to 9 and all other bytes to more, which saves a comparison.
+  for (; (digit = bytes[index]! ^ ZERO) <= 9; index += 1) digits = digits * 10 + digit;
+  const hasIntegerPart = index > digitsStart;
+  let divisor = 1;
+  if (digit === POINT_XOR_ZERO) {
+    for (index += 1; (digit = bytes[index]! ^ ZERO) <= 9; index += 1) {
+      digits = digits * 10 + digit;
       divisor *= 10;
-    } else if (byte === POINT && divisor === 0) divisor = 1;
-    else break;
+    }
   }
-  return (isNegative ? -digits : digits) / (divisor || 1);
+  if ((!hasIntegerPart && divisor === 1) || index - start > MAX_NUMBER_LENGTH) return NaN;
+  return (isNegative ? -digits : digits) / divisor;
 }
 
-/** Finds successive occurrences of one byte. Each range of `bytes` is searched only once. */
-export class ByteCursor {
-  private index = -1;
-
-  constructor(
-    private readonly bytes: Uint8Array,
-    private readonly byte: number,
-  ) {}
-
-  /** Returns `bytes.length` when there is none. `start` must not decrease between calls. */
-  findFrom(start: number): number {
-    if (this.index < start) {
-      const index = this.bytes.indexOf(this.byte, start);
-      this.index = index === -1 ? this.bytes.length : index;
-    }
-    return this.index;
-  }
+/** Returns `bytes.length` when `byte` does not occur at or after `start`. */
+export function findByte(bytes: Uint8Array, byte: number, start: number): number {
+  const index = bytes.indexOf(byte, start);
+  return index === -1 ? bytes.length : index;
 }

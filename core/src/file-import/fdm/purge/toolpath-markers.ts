@@ -41,9 +41,16 @@ const MARKER_KINDS_BY_PREFIX: [string, MarkerKind][] = [
   ["MANUAL_TOOL_CHANGE T", "manualChange"],
 ];
 
-const MARKERS_BY_FIRST_BYTE: (Marker[] | undefined)[] = Array.from({ length: 256 });
+/** Two bytes rule out the frequent comments, such as "LINE_WIDTH", without a comparison. */
+function getMarkerKey(bytes: Uint8Array, index: number): number {
+  return (bytes[index]! << 8) | bytes[index + 1]!;
+}
+
+const MARKERS_BY_KEY = new Map<number, Marker[]>();
 for (const [text, kind] of MARKER_KINDS_BY_PREFIX) {
-  (MARKERS_BY_FIRST_BYTE[text.charCodeAt(0)] ??= []).push({ kind, prefix: encodeAscii(text) });
+  const prefix = encodeAscii(text);
+  const key = getMarkerKey(prefix, 0);
+  MARKERS_BY_KEY.set(key, [...(MARKERS_BY_KEY.get(key) ?? []), { kind, prefix }]);
 }
 
 export function findCommentText(bytes: Uint8Array, semicolonIndex: number): number {
@@ -51,7 +58,7 @@ export function findCommentText(bytes: Uint8Array, semicolonIndex: number): numb
 }
 
 export function findMarkerAt(bytes: Uint8Array, index: number): Marker | null {
-  const markers = MARKERS_BY_FIRST_BYTE[bytes[index]!];
+  const markers = MARKERS_BY_KEY.get(getMarkerKey(bytes, index));
   if (markers === undefined) return null;
   // An indexed loop, because callbacks and iterators are slow without a JIT.
   for (let position = 0; position < markers.length; position += 1) {

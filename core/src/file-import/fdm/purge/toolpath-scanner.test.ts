@@ -80,6 +80,19 @@ describe("tower", () => {
     expect(purgeGrams).toBe(3);
   });
 
+  it("keeps the absolute position across an E without a number", async () => {
+    const moves = [`G1 X1 E${toMm(1)}`, "G1 X2 E", "G92 X0", `G1 X3 E${toMm(3)}`];
+
+    const { purgeGrams } = await scanToolpath([
+      ...START.slice(1),
+      "T1",
+      ";TYPE:Wipe tower",
+      ...moves,
+    ]);
+
+    expect(purgeGrams).toBe(3);
+  });
+
   it("reads volumetric extrusion as mm³", async () => {
     const toolpath = [...START, "T1", ";TYPE:Wipe tower", "G1 X1 E1000"];
 

@@ -1,6 +1,6 @@
 import type { ExtrusionTally } from "./extrusion-tally";
-import { ByteCursor, CHARACTER, parseNumberAt } from "./gcode-bytes";
-import { findCommentText, findMarkerAt } from "./toolpath-markers";
+import { CHARACTER, findByte, parseNumberAt } from "./gcode-bytes";
+import { findCommentText, findMarkerAt, type MarkerKind } from "./toolpath-markers";
 
 const { lineFeed: LINE_FEED, space: SPACE, semicolon: SEMICOLON, E, G, M, T, X, Y } = CHARACTER;
 const { zero: ZERO, three: THREE } = CHARACTER;
@@ -11,6 +11,18 @@ const LAST_MOVE_CODE = 3;
 
 export type SkippedRole = "object" | "tower" | null;
 
+/** The commands whose E parameter the scan reads. */
+type ExtrusionCommand = "move" | "virtualMove" | "setPosition";
+
+function hasPlanarMotion(bytes: Uint8Array, start: number, end: number): boolean {
+  for (let index = start; index < end; index += 1) {
+    const byte = bytes[index];
+    if (byte === X || byte === Y) return true;
+    if (byte === SEMICOLON) break;
+  }
+  return false;
+}
+
 /** Interprets G-code, one block of whole lines at a time, and reports to an `ExtrusionTally`. */
 export class ToolpathScanner {
   private isRelative = false;
@@ -18,39 +30,57 @@ export class ToolpathScanner {
   private isInTower = false;
   private isInFlush = false;
 
-  private bytes: Uint8Array = new Uint8Array();
-  private extrusionCursor = new ByteCursor(this.bytes, E);
-  private commentCursor = new ByteCursor(this.bytes, SEMICOLON);
-
   /** The scan jumps over the moves of `skippedRole`, whose sum then stays incomplete. */
   constructor(
     private readonly tally: ExtrusionTally,
     private readonly skippedRole: SkippedRole,
   ) {}
 
-  /** `bytes` must end with a line feed. */
+  /**
+   * `bytes` must end with a line feed. Moves are read inline and summed in a local variable,
+   * because without a JIT a call and its field accesses cost about as much as parsing the move.
+   */
   scanLines(bytes: Uint8Array): void {
-    this.bytes = bytes;
-    this.extrusionCursor = new ByteCursor(bytes, E);
-    this.commentCursor = new ByteCursor(bytes, SEMICOLON);
+    const { length } = bytes;
+    // The next "E" and ";" are kept, so that each range of `bytes` is searched only once.
+    let extrusionIndex = -1;
+    let commentIndex = -1;
+    let printedAmount = 0;
     let canSkip = this.canSkipMoves();
-    for (let start = 0; start < bytes.length;) {
+    for (let start = 0, end: number; start < length; start = end + 1) {
       if (canSkip) {
         // Tool commands and the markers that end a section all contain a "T".
         const index = bytes.indexOf(T, start);
-        if (index === -1) return;
+        if (index === -1) break;
         start = bytes.lastIndexOf(LINE_FEED, index) + 1;
       }
-      const end = bytes.indexOf(LINE_FEED, start);
+      end = bytes.indexOf(LINE_FEED, start);
+
+      let command: ExtrusionCommand | null = "move";
       const digit = bytes[start + 1]!;
-      if (bytes[start] === G && digit >= ZERO && digit <= THREE && bytes[start + 2] === SPACE) {
-        this.readMove(start + 3, end);
-      } else {
-        this.readLine(start, end);
+      if (bytes[start] !== G || digit < ZERO || digit > THREE || bytes[start + 2] !== SPACE) {
+        // The line may change the slot or the role that the preceding moves belong to.
+        if (printedAmount > 0) this.tally.addPrinted(printedAmount, this.isInTower);
+        printedAmount = 0;
+        command = this.readLine(bytes, start, end);
         canSkip = this.canSkipMoves();
+        if (command === null) continue;
+        if (command === "virtualMove") start = findByte(bytes, SEMICOLON, start) + 1;
       }
-      start = end + 1;
+
+      if (extrusionIndex < start) extrusionIndex = findByte(bytes, E, start);
+      if (commentIndex < start) commentIndex = findByte(bytes, SEMICOLON, start);
+      if (extrusionIndex > end || extrusionIndex > commentIndex) continue;
+      let amount = parseNumberAt(bytes, extrusionIndex + 1);
+      if (command !== "move" || !this.isRelative) amount = this.resolveAmount(command, amount);
+      if (!(amount > 0)) continue;
+
+      // Stationary extrusion outside a flush only undoes a retraction, so it does not count.
+      if (this.isInFlush) this.tally.addFlush(amount);
+      else if (bytes[start + 3] === X || hasPlanarMotion(bytes, start, end))
+        printedAmount += amount;
     }
+    this.tally.addPrinted(printedAmount, this.isInTower);
   }
 
   private canSkipMoves(): boolean {
@@ -58,28 +88,31 @@ export class ToolpathScanner {
     return this.isRelative && this.tally.hasReachedFirstLayer;
   }
 
-  private readLine(lineStart: number, end: number): void {
-    const { bytes } = this;
+  /** Applies a line that changes the state, or returns its command if its E parameter matters. */
+  private readLine(bytes: Uint8Array, lineStart: number, end: number): ExtrusionCommand | null {
     let start = lineStart;
-    while (start < end && bytes[start]! <= SPACE) start += 1;
-    const letter = bytes[start];
-    if (letter === SEMICOLON) return this.readComment(findCommentText(bytes, start), end);
+    let letter = bytes[start]!;
+    while (letter <= SPACE && start < end) letter = bytes[++start]!;
+    if (letter === SEMICOLON) {
+      const textStart = findCommentText(bytes, start);
+      const marker = findMarkerAt(bytes, textStart);
+      if (marker === null) return null;
+      if (marker.kind === "virtualMove") return this.isInFlush ? "virtualMove" : null;
+      this.applyMarker(marker.kind, parseNumberAt(bytes, textStart + marker.prefix.length));
+      return null;
+    }
     const code = parseNumberAt(bytes, start + 1);
+    if (letter === G && code <= LAST_MOVE_CODE) return "move";
+    if (letter === G && code === SET_POSITION_CODE) return "setPosition";
     if (letter === T) this.tally.selectSlot(code);
     else if (letter === M && code === RELATIVE_EXTRUSION_CODE) this.isRelative = true;
     else if (letter === M && code === ABSOLUTE_EXTRUSION_CODE) this.isRelative = false;
-    else if (letter === G && code <= LAST_MOVE_CODE) this.readMove(start + 1, end);
-    else if (letter === G && code === SET_POSITION_CODE) {
-      const position = this.readExtrusionValue(start, end);
-      if (!Number.isNaN(position)) this.position = position;
-    }
+    return null;
   }
 
-  private readComment(start: number, end: number): void {
-    const marker = findMarkerAt(this.bytes, start);
-    if (marker === null) return;
-    const valueStart = start + marker.prefix.length;
-    switch (marker.kind) {
+  /** `value` is the number that follows the marker, or NaN. */
+  private applyMarker(kind: Exclude<MarkerKind, "virtualMove">, value: number): void {
+    switch (kind) {
       case "layer":
         this.tally.hasReachedFirstLayer = true;
         // An edited change script may lack its end marker.
@@ -87,52 +120,24 @@ export class ToolpathScanner {
         return;
       case "towerRole":
       case "otherRole":
-        this.isInTower = marker.kind === "towerRole";
+        this.isInTower = kind === "towerRole";
         return;
       case "flushStart":
       case "flushEnd":
-        this.isInFlush = marker.kind === "flushStart";
-        return;
-      case "virtualMove":
-        if (this.isInFlush) this.tally.addFlush(this.readExtrusionValue(valueStart, end));
+        this.isInFlush = kind === "flushStart";
         return;
       case "externalPurge":
-        return this.tally.addFlush(parseNumberAt(this.bytes, valueStart));
+        return this.tally.addFlush(value);
       case "manualChange":
-        return this.tally.selectSlot(parseNumberAt(this.bytes, valueStart));
+        return this.tally.selectSlot(value);
     }
   }
 
-  /** Returns NaN when the command between `start` and `end` has no E parameter. */
-  private readExtrusionValue(start: number, end: number): number {
-    const index = this.extrusionCursor.findFrom(start);
-    if (index > end || this.commentCursor.findFrom(start) < index) return NaN;
-    return parseNumberAt(this.bytes, index + 1);
-  }
-
-  private hasPlanarMotion(start: number, end: number): boolean {
-    for (let index = start; index < end; index += 1) {
-      const byte = this.bytes[index];
-      if (byte === X || byte === Y) return true;
-      if (byte === SEMICOLON) break;
-    }
-    return false;
-  }
-
-  /** Stationary extrusion outside a flush only undoes a retraction, so it does not count. */
-  private readMove(start: number, end: number): void {
-    let amount = this.readExtrusionValue(start, end);
-    if (!this.isRelative && !Number.isNaN(amount)) {
-      const position = amount;
-      amount -= this.position;
-      this.position = position;
-    }
-    if (!(amount > 0)) return;
-    if (this.isInFlush) return this.tally.addFlush(amount);
-    if (!this.hasPlanarMotion(start, end)) return;
-    const { activeExtrusion, hasReachedFirstLayer } = this.tally;
-    if (this.isInTower) activeExtrusion.tower += amount;
-    else if (hasReachedFirstLayer) activeExtrusion.object += amount;
-    else activeExtrusion.start += amount;
+  /** Returns the amount extruded by a command other than a relative move, whose E is `value`. */
+  private resolveAmount(command: ExtrusionCommand, value: number): number {
+    if (command === "virtualMove" || Number.isNaN(value)) return value;
+    const amount = command === "move" ? value - this.position : 0;
+    this.position = value;
+    return amount;
   }
 }
