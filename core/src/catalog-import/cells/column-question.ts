@@ -13,7 +13,7 @@ export interface QuestionChoice {
 
 /** Something that a column's cells leave open, so that the owner must choose. */
 export interface ColumnQuestion {
-  kind: "separator" | "unit";
+  kind: "separator" | "unit" | "percentage";
   columnIndex: number;
   field: NumberFieldName;
   exampleText: string;

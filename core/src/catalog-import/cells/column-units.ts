@@ -42,5 +42,6 @@ export function createUnitChooser(
     const choices = createUnitChoices(weights[exampleIndex]!);
     context.questions.push({ kind: "unit", exampleText: cells[exampleIndex]!.text, choices });
   }
-  return (weight) => (isAmbiguous(weight) ? (mapping.unitFactor ?? "ambiguousUnit") : 1);
+  const choice = typeof mapping.unitFactor === "number" ? mapping.unitFactor : "ambiguousUnit";
+  return (weight) => (isAmbiguous(weight) ? choice : 1);
 }

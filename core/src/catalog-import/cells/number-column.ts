@@ -50,7 +50,7 @@ function convertReading(
   return checkNumber(reading * factor, field, text);
 }
 
-function findChosenIndex(
+export function findChosenIndex(
   choices: readonly QuestionChoice[],
   mapping: ColumnMapping,
 ): number | null {

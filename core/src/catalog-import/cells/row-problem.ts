@@ -7,6 +7,7 @@ export type ProblemCode =
   | "unknownUnit"
   | "ambiguousSeparator"
   | "ambiguousUnit"
+  | "ambiguousPercentage"
   | "tooSmall"
   | "tooBig"
   | "tooLong"

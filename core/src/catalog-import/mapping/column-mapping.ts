@@ -5,8 +5,8 @@ export interface ColumnMapping {
   field: ColumnField;
   /** What the sign in a number such as "1,250" means, where the column's cells do not settle it. */
   separatorRole?: "decimal" | "grouping";
-  /** Grams per unit, where a weight column could be in grams or in kilograms. */
-  unitFactor?: number;
+  /** Grams per unit, where a weight column could be in grams, kilograms or percent of a spool. */
+  unitFactor?: number | "percent";
   /** Set on the name column when its cells state the spool's weight, as "Silk PLA 250g" does. */
   statesWeight?: boolean;
 }

@@ -28,6 +28,9 @@ export const FREE_TEXT_PHRASES = `note, notes, comment, comments, remarks, descr
   lieferant, hersteller, marke, typ, nota, notas, comentario, comentarios, observaciones, descripción,
   proveedor, marca, tipo, obs, observação, observações, descrição, fornecedor`;
 
+/** These name no quantity, so that their numbers may be grams or percent. */
+export const REMAINDER_PHRASES = "remaining, left, rest, verbleibend, restante";
+
 /** These name a weight only with a unit, in the header or in the cells. */
 export const QUANTITY_PHRASES = "quantity, qty, anzahl, menge, cantidad, quantidade, qtd, saldo";
 export const SIZE_PHRASES = "size, größe, groesse, tamaño, tamanho, contenido, conteúdo";

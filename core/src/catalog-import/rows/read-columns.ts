@@ -2,6 +2,7 @@ import type { ColumnQuestion } from "../cells/column-question";
 import { readNumberColumn } from "../cells/number-column";
 import { isNumberField } from "../cells/number-fields";
 import type { CellResult } from "../cells/row-problem";
+import { readStockColumn } from "../cells/stock-column";
 import { readTextColumn } from "../cells/text-column";
 import type { ColumnField } from "../fields";
 import type { Mapping } from "../mapping/column-mapping";
@@ -47,7 +48,10 @@ export function readColumns(table: Table, mapping: Mapping): ReadColumns {
       columns.push({ field, columnIndex, results: readTextColumn(table, columnIndex, field) });
       continue;
     }
-    const numberColumn = readNumberColumn(table, field, columnMapping);
+    const numberColumn =
+      field === "gramsLeft"
+        ? readStockColumn(table, columnMapping, mapping)
+        : readNumberColumn(table, field, columnMapping);
     const column = { field, columnIndex, results: numberColumn.results };
     columns.push(column);
     const canBePerKg = field === "price" || field === "spoolPrice";

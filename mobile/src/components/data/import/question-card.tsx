@@ -18,6 +18,14 @@ interface QuestionCardProps {
   onAnswer: (answer: QuestionChoice["answer"]) => void;
 }
 
+type Meaning = "decimal" | "grouping" | "percent" | "grams" | "kilograms";
+
+function getMeaning({ separatorRole, unitFactor }: QuestionChoice["answer"]): Meaning {
+  if (separatorRole !== undefined) return separatorRole;
+  if (unitFactor === "percent") return "percent";
+  return unitFactor === 1 ? "grams" : "kilograms";
+}
+
 export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
@@ -37,7 +45,7 @@ export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactEl
         label={title}
         isLabelHidden
         options={choices.map(({ answer, exampleValue }, index) => {
-          const meaning = answer.separatorRole ?? (answer.unitFactor === 1 ? "grams" : "kilograms");
+          const meaning = getMeaning(answer);
           const value = formatValue(field, exampleValue);
           return { value: String(index), label: t(`data.import.question.${meaning}`, { value }) };
         })}
