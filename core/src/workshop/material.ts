@@ -36,6 +36,9 @@ export const materialFieldsSchema = z.object({
   stockedGrams: createDecimalSchema(1_000_000_000),
 });
 
+/** A typed remaining weight. Its limit leaves room in `stockedGrams` for the grams used. */
+export const gramsLeftSchema = createDecimalSchema(10_000_000);
+
 export const materialSchema = materialFieldsSchema.extend(recordMetadataSchema.shape);
 
 export type MaterialFields = z.infer<typeof materialFieldsSchema>;

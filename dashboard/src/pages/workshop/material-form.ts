@@ -1,4 +1,4 @@
-import { materialFieldsSchema } from "@layerworth/core/workshop/material";
+import { gramsLeftSchema, materialFieldsSchema } from "@layerworth/core/workshop/material";
 import {
   calculateSpoolGramsLeft,
   calculateStockedGrams,
@@ -10,7 +10,7 @@ import type { RecordFormDefinition } from "../../components/forms/use-record-for
 
 const editableFieldsSchema = materialFieldsSchema.omit({ stockedGrams: true });
 const materialFormSchema = editableFieldsSchema.extend({
-  gramsLeft: materialFieldsSchema.shape.stockedGrams,
+  gramsLeft: gramsLeftSchema,
 });
 
 export const MATERIAL_FORM: RecordFormDefinition<

@@ -1,7 +1,7 @@
-import { createDecimalSchema } from "@layerworth/core/records/field-schemas";
 import {
   DEFAULT_MATERIAL_FIELDS,
   findTypicalDensity,
+  gramsLeftSchema,
   materialFieldsSchema,
 } from "@layerworth/core/workshop/material";
 import {
@@ -28,10 +28,8 @@ import type { ScreenProps } from "@/navigation/routes";
 import { useAllRecords } from "@/store/stores-context";
 import { useIsPullIncomplete } from "@/store/sync-status";
 
-const MAX_GRAMS_LEFT = 10_000_000;
-
 const materialFormSchema = materialFieldsSchema.extend({
-  gramsLeft: createDecimalSchema(MAX_GRAMS_LEFT),
+  gramsLeft: gramsLeftSchema,
 });
 
 type MaterialFormValues = z.infer<typeof materialFormSchema>;
